@@ -1,0 +1,33 @@
+import { defineConfig } from "vitest/config";
+
+const PREVIEW_PROJECT = {
+  globalSetup: "test/browser/startPreviewServer.ts",
+  fileParallelism: false,
+  testTimeout: 180_000,
+  hookTimeout: 180_000,
+};
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: "services",
+          include: ["{src,dev,plugins,test}/**/*.test.ts"],
+          exclude: ["test/browser/**", "test/nativeBuild/**", "**/node_modules/**"],
+          testTimeout: 60_000,
+        },
+      },
+      { test: { name: "browser", include: ["test/browser/**/*.test.ts"], ...PREVIEW_PROJECT } },
+      { test: { name: "screenshots", include: ["test/screenshots/**/*.screens.ts"], ...PREVIEW_PROJECT } },
+      {
+        test: {
+          name: "nativeBuild",
+          include: ["test/nativeBuild/**/*.test.ts"],
+          testTimeout: 900_000,
+          hookTimeout: 900_000,
+        },
+      },
+    ],
+  },
+});
