@@ -1,0 +1,14 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "../ui/Screen";
+import { TabHeader } from "../ui/TabHeader";
+
+export function NearbyScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <TabHeader title={t("common.tabs.nearby")} />
+    </Screen>
+  );
+}

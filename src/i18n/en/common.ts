@@ -1,0 +1,48 @@
+export const common = {
+  accept: "Accept",
+  actionFailed: "That didn’t work. Please try again.",
+  back: "Back",
+  cancel: "Cancel",
+  close: "Close",
+  decline: "Decline",
+  delete: "Delete",
+  dismiss: "Dismiss",
+  done: "Done",
+  open: "Open",
+  openSystemSettings: "Open system settings",
+  reconnect: "Reconnect",
+  retry: "Retry",
+  save: "Save",
+  share: "Share",
+  today: "Today",
+  yesterday: "Yesterday",
+  tabs: {
+    nearby: "Nearby",
+    connections: "Connections",
+    library: "Library",
+    settings: "Settings",
+    withUnread_one: "{{tab}}, {{count}} unread message",
+    withUnread_other: "{{tab}}, {{count}} unread messages",
+  },
+  units: {
+    byte: "{{value}} B",
+    kilobyte: "{{value}} KB",
+    megabyte: "{{value}} MB",
+    gigabyte: "{{value}} GB",
+    terabyte: "{{value}} TB",
+  },
+  permissionPrompt: {
+    microphone: {
+      title: "Microphone is off",
+      message: "Allow the microphone for Lanyard in system settings to make calls and record voice notes.",
+    },
+    camera: {
+      title: "Camera is off",
+      message: "Allow the camera for Lanyard in system settings to take photos and videos.",
+    },
+    photos: {
+      title: "Can’t add to Photos",
+      message: "Allow Lanyard to add to your photo library in system settings.",
+    },
+  },
+} as const;

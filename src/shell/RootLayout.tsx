@@ -1,0 +1,18 @@
+import { PortalProvider } from "@gorhom/portal";
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+
+import { ToastHost } from "../ui/ToastHost";
+import { useTheme } from "../ui/useTheme";
+
+export function RootLayout(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <>
+      <PortalProvider>
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+      </PortalProvider>
+      <ToastHost />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { getErrorMessage } from "../common/logger";
+import { createStore, type ReadableStore } from "../common/store";
+import type { Platform } from "../platform/platform";
+import { eraseStorage } from "../storage/openStorage";
+import { StartupError, type StartupFailure } from "../storage/startupError";
+import type { AppServices } from "../ui/useServices";
+import { createServices } from "./createServices";
+
+export type StartupState =
+  | { status: "loading" }
+  | { status: "ready"; services: AppServices }
+  | { status: "failed"; failure: StartupFailure };
+
+export interface Startup {
+  state: ReadableStore<StartupState>;
+  retry(): Promise<void>;
+  /** Deletes the keys and the database, then starts afresh. Call it only after the user has confirmed. */
+  eraseAndRetry(): Promise<void>;
+}
+
+export function createStartup(platform: Platform): Startup {
+  const state = createStore<StartupState>({ status: "loading" });
+
+  async function loadServices(shouldErase: boolean): Promise<void> {
+    try {
+      if (shouldErase) await eraseStorage(platform);
+      const services = await createServices(platform);
+      const { isOnboardingComplete } = services.settings;
+      const startIfOnboarded = (): void => {
+        if (isOnboardingComplete.get()) void services.start();
+      };
+      isOnboardingComplete.subscribe(startIfOnboarded);
+      state.set({ status: "ready", services: { ...services, platform } });
+      // Creating the TLS key blocks the JavaScript thread, so it waits for the first render.
+      setTimeout(startIfOnboarded, 0);
+    } catch (error) {
+      platform.logger.warn(getErrorMessage(error));
+      state.set({
+        status: "failed",
+        failure: error instanceof StartupError ? error.failure : "databaseUnreadable",
+      });
+    }
+  }
+
+  void loadServices(false);
+  return { state, retry: () => loadServices(false), eraseAndRetry: () => loadServices(true) };
+}
