@@ -1,0 +1,17 @@
+import "@expo/metro-runtime";
+
+import { TextInput } from "react-native";
+
+import { registerApp } from "../src/shell/registerApp";
+import { startFileServer } from "./preview/adapters/memoryFileSystem";
+import { createPreviewPlatform } from "./preview/createPreviewPlatform";
+import { createPreviewControls } from "./preview/previewControls";
+
+// react-native-web lacks this function, which BottomSheetTextInput calls on blur.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+const query = new URLSearchParams(location.search);
+const platform = createPreviewPlatform({ name: query.get("name"), isDemoDevice: false });
+
+startFileServer();
+globalThis.preview = createPreviewControls(platform, registerApp(platform));

@@ -1,0 +1,9 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+
+const previewDirectory = path.dirname(module.filename);
+const config = getDefaultConfig(previewDirectory);
+config.watchFolders = [path.dirname(previewDirectory)];
+config.resolver.assetExts.push("wasm");
+
+module.exports = config;

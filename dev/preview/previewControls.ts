@@ -1,0 +1,42 @@
+import { router } from "expo-router";
+
+import { i18n } from "../../src/i18n/i18n";
+import type { Startup } from "../../src/shell/startup";
+import type { PreviewPlatform } from "./createPreviewPlatform";
+import { connectDevices, createDemoDevice, dialDevice, type DemoDevice } from "./demoDevice";
+
+/** Exposed as `window.preview`, for the browser's console and the browser tests. */
+export interface PreviewControls {
+  platform: PreviewPlatform;
+  /** This tab's own services. Throws until start-up has succeeded. */
+  readonly phone: DemoDevice;
+  /** Demo devices by name. */
+  devices: Record<string, DemoDevice>;
+  addDevice(name: string): Promise<DemoDevice>;
+  dialDevice: typeof dialDevice;
+  connectDevices: typeof connectDevices;
+  router: typeof router;
+  i18n: typeof i18n;
+}
+
+declare global {
+  var preview: PreviewControls;
+}
+
+export function createPreviewControls(platform: PreviewPlatform, startup: Startup): PreviewControls {
+  const devices: Record<string, DemoDevice> = {};
+  return {
+    platform,
+    get phone() {
+      const state = startup.state.get();
+      if (state.status !== "ready") throw new Error(`Start-up status is ${state.status}; expected ready`);
+      return { ...state.services, platform };
+    },
+    devices,
+    addDevice: async (name) => (devices[name] = await createDemoDevice(name)),
+    dialDevice,
+    connectDevices,
+    router,
+    i18n,
+  };
+}
