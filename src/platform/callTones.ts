@@ -1,0 +1,6 @@
+export type CallTone = "ringback" | "ringtone";
+
+export interface CallTones {
+  /** Loops `tone` in place of the current one. Null stops it. */
+  setTone(tone: CallTone | null): void;
+}
