@@ -3,7 +3,6 @@ import { AtkinsonHyperlegibleNext_400Regular } from "@expo-google-fonts/atkinson
 import { AtkinsonHyperlegibleNext_600SemiBold } from "@expo-google-fonts/atkinson-hyperlegible-next/600SemiBold";
 import { AtkinsonHyperlegibleNext_700Bold } from "@expo-google-fonts/atkinson-hyperlegible-next/700Bold";
 import { useFonts } from "expo-font";
-import { ExpoRoot } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
@@ -16,10 +15,10 @@ import { i18n } from "../i18n/i18n";
 import { FONTS } from "../ui/theme";
 import { ServicesContext } from "../ui/useServices";
 import { useStore } from "../ui/useStore";
+import { AppContent } from "./AppContent";
 import type { Startup } from "./startup";
+import { StartupErrorScreen } from "./StartupErrorScreen";
 import { ThemeProvider } from "./ThemeProvider";
-
-const routeContext = require.context("../../app", true, /\.tsx$/);
 
 const FONT_FILES = {
   [FONTS.regular]: AtkinsonHyperlegibleNext_400Regular,
@@ -46,8 +45,12 @@ export function App({ startup, overlay }: { startup: Startup; overlay?: ReactNod
           <I18nextProvider i18n={i18n}>
             <ServicesContext value={services}>
               <ThemeProvider appearance={services?.settings.appearance}>
-                {services && <ExpoRoot context={routeContext} />}
-                {overlay}
+                {state.status === "failed" ? (
+                  <StartupErrorScreen startup={startup} failure={state.failure} />
+                ) : (
+                  <AppContent />
+                )}
+                {services && overlay}
               </ThemeProvider>
             </ServicesContext>
           </I18nextProvider>

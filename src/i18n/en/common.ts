@@ -16,6 +16,21 @@ export const common = {
   share: "Share",
   today: "Today",
   yesterday: "Yesterday",
+  displayName: {
+    label: "Your name",
+    help: "Nearby phones will see this.",
+    empty: "Enter a name.",
+    tooLong: "Use {{max}} characters or fewer.",
+  },
+  permissions: {
+    localNetwork: { title: "Local network", reason: "To find and reach phones on your Wi-Fi." },
+    notifications: {
+      title: "Notifications",
+      reason: "To tell you when someone wants to connect, or sends you something.",
+    },
+    microphone: { title: "Microphone", reason: "For calls and voice notes, only when you start them." },
+    camera: { title: "Camera", reason: "To take photos and videos in a chat." },
+  },
   tabs: {
     nearby: "Nearby",
     connections: "Connections",

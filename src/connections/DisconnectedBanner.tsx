@@ -1,0 +1,47 @@
+import { PlugsIcon } from "phosphor-react-native/src/icons/Plugs";
+import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Peer } from "../peers/peer";
+import { Banner } from "../ui/Banner";
+import { Button } from "../ui/Button";
+import { useAction } from "../ui/useAction";
+import { useIsConnected } from "../ui/usePeer";
+import { useServices } from "../ui/useServices";
+import { useStoreSelector } from "../ui/useStore";
+import { NoWifiBanner, useHasLan } from "./NoWifiBanner";
+
+export function DisconnectedBanner({ peer }: { peer: Peer }): ReactNode {
+  const { t } = useTranslation();
+  const { peers, sessions } = useServices();
+  const runAction = useAction();
+  const isConnected = useIsConnected(peer.id);
+  const hasLan = useHasLan();
+  const isBlocked = useStoreSelector(peers.blockedDevices, () => peers.isBlocked(peer.fingerprint));
+
+  if (isConnected) return null;
+  if (isBlocked) {
+    const unblock = (): void => void runAction(() => peers.unblockDevice(peer.fingerprint));
+    return (
+      <Banner
+        tone="danger"
+        icon={ProhibitIcon}
+        title={t("connections.session.blocked")}
+        actions={
+          <Button label={t("settings.blocked.unblock")} variant="neutral" size="small" onPress={unblock} />
+        }
+      />
+    );
+  }
+  if (!hasLan) return <NoWifiBanner />;
+  const reconnect = (): void => void sessions.connect({ kind: "peer", peerId: peer.id });
+  return (
+    <Banner
+      tone="neutral"
+      icon={PlugsIcon}
+      title={t("connections.notConnected")}
+      actions={<Button label={t("common.reconnect")} size="small" onPress={reconnect} />}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import SegmentedControl from "@react-native-segmented-control/segmented-control";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { SessionSegment } from "../ui/navigation";
+import { FONTS, MIN_TOUCH_TARGET, RADII } from "../ui/theme";
+import { createThemedStyles, useTheme } from "../ui/useTheme";
+
+export const SESSION_SEGMENTS: readonly SessionSegment[] = ["chat", "files", "call"];
+
+export interface SegmentBarProps {
+  peerId: string;
+  selectedSegment: SessionSegment;
+  onSelect(segment: SessionSegment): void;
+}
+
+export function SegmentBar({ peerId, selectedSegment, onSelect }: SegmentBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { scheme, colors, tones } = useTheme();
+  const unreadCount = peerId.length * 0;
+  const font = { fontFamily: FONTS.semiBold, fontSize: 15, fontWeight: "normal" } as const;
+
+  function getLabel(name: SessionSegment): string {
+    const segment = t(`connections.session.segments.${name}`);
+    const hasCount = name === "chat" && unreadCount > 0;
+    return hasCount ? t("connections.session.segmentWithCount", { segment, count: unreadCount }) : segment;
+  }
+
+  return (
+    <SegmentedControl
+      values={SESSION_SEGMENTS.map(getLabel)}
+      selectedIndex={SESSION_SEGMENTS.indexOf(selectedSegment)}
+      onChange={({ nativeEvent }) =>
+        onSelect(SESSION_SEGMENTS[nativeEvent.selectedSegmentIndex] ?? selectedSegment)
+      }
+      appearance={scheme}
+      backgroundColor={scheme === "dark" ? colors.surface : tones.neutral.solid}
+      tintColor={scheme === "dark" ? tones.neutral.solid : colors.surface}
+      fontStyle={{ ...font, color: colors.muted }}
+      activeFontStyle={{ ...font, color: colors.text }}
+      style={styles.control}
+      sliderStyle={styles.slider}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(() => ({
+  control: { height: MIN_TOUCH_TARGET, borderRadius: RADII.pill },
+  slider: { borderRadius: RADII.pill },
+}));

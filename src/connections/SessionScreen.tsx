@@ -1,0 +1,51 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { QuestionIcon } from "phosphor-react-native/src/icons/Question";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { EmptyState } from "../ui/EmptyState";
+import type { SessionSegment } from "../ui/navigation";
+import { PageHeader } from "../ui/PageHeader";
+import { Screen } from "../ui/Screen";
+import { SPACING } from "../ui/theme";
+import { usePeer } from "../ui/usePeer";
+import { DisconnectedBanner } from "./DisconnectedBanner";
+import { SegmentBar, SESSION_SEGMENTS } from "./SegmentBar";
+import { SessionHeader } from "./SessionHeader";
+
+export function SessionScreen(): ReactNode {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ peerId?: string; segment?: string }>();
+  const peer = usePeer(params.peerId ?? "");
+  const segment = SESSION_SEGMENTS.find((name) => name === params.segment) ?? "chat";
+  const selectSegment = (name: SessionSegment): void => router.setParams({ segment: name });
+
+  if (!peer) {
+    return (
+      <Screen>
+        <PageHeader />
+        <EmptyState
+          icon={QuestionIcon}
+          title={t("connections.session.unknownTitle")}
+          message={t("connections.session.unknownMessage")}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen key={peer.id}>
+      <SessionHeader peer={peer} />
+      <View style={styles.controls}>
+        <SegmentBar peerId={peer.id} selectedSegment={segment} onSelect={selectSegment} />
+        <DisconnectedBanner peer={peer} />
+      </View>
+      <View style={styles.segment}></View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  segment: { flex: 1 },
+});
