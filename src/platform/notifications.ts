@@ -1,0 +1,24 @@
+import type { Subscribe } from "../common/emitter";
+
+/** "call" rings, and the user cannot swipe it away. */
+export type NotificationKind = "invitation" | "message" | "fileOffer" | "call";
+
+/** At most one notification exists for each kind and peer. */
+export interface NotificationKey {
+  kind: NotificationKind;
+  peerId: string;
+}
+
+export interface LocalNotification extends NotificationKey {
+  title: string;
+  body: string;
+}
+
+/** Local notifications only. Calls apply in order, and a failure is logged instead of thrown. */
+export interface Notifications {
+  /** Replaces the notification with the same key. The system shows nothing without the permission. */
+  show(notification: LocalNotification): void;
+  dismiss(key: NotificationKey): void;
+  /** A tap that precedes every subscriber, as in a cold start, goes once to the first one. */
+  onTap: Subscribe<NotificationKey>;
+}
