@@ -1,7 +1,7 @@
 import type { Subscribe } from "../common/emitter";
 
 /** "call" rings, and the user cannot swipe it away. */
-export type NotificationKind = "invitation" | "message" | "fileOffer" | "call";
+export type NotificationKind = "invitation" | "message" | "fileOffer" | "call" | "missedCall";
 
 /** At most one notification exists for each kind and peer. */
 export interface NotificationKey {
