@@ -1,0 +1,66 @@
+import { afterEach, describe, expect, it, jest } from "@jest/globals";
+import { getDocumentAsync } from "expo-document-picker";
+import { launchImageLibraryAsync } from "expo-image-picker";
+import { Platform } from "react-native";
+
+import { createCodedError, Directory } from "../../test/support/fakeExpoFileSystem";
+import { nativePickers } from "./nativePickers";
+
+jest.mock("expo-file-system", () => jest.requireActual("../../test/support/fakeExpoFileSystem"));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-image-picker", () => ({
+  launchImageLibraryAsync: jest.fn(),
+  UIImagePickerPreferredAssetRepresentationMode: { Current: "current" },
+}));
+
+const CANCELLED = { canceled: true, assets: null } as const;
+
+afterEach(() => void jest.restoreAllMocks());
+
+describe("pickDocuments", () => {
+  it.each([
+    ["ios", true],
+    ["android", false],
+  ] as const)("reports on %s that isTemporary is %s", async (system, isTemporary) => {
+    jest.replaceProperty(Platform, "OS", system);
+    const assets = [{ uri: "content://documents/7", name: "a.pdf", lastModified: 0 }];
+    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+    expect(await nativePickers.pickDocuments()).toEqual([
+      { uri: "content://documents/7", name: "a.pdf", mimeType: null, isTemporary },
+    ]);
+  });
+
+  it("resolves to no files on cancellation", async () => {
+    jest.mocked(getDocumentAsync).mockResolvedValue(CANCELLED);
+    expect(await nativePickers.pickDocuments()).toEqual([]);
+  });
+});
+
+describe("pickOriginalMedia", () => {
+  it("asks for the current representation at full quality", async () => {
+    jest.mocked(launchImageLibraryAsync).mockResolvedValue(CANCELLED);
+    await nativePickers.pickOriginalMedia();
+    expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ quality: 1, preferredAssetRepresentationMode: "current" }),
+    );
+  });
+
+  it("names a file after its URI when the library gives no name", async () => {
+    const assets = [{ uri: "file:///cache/1.heic", fileName: null, width: 1, height: 1 }];
+    jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+    expect(await nativePickers.pickOriginalMedia()).toMatchObject([{ name: "1.heic", isTemporary: true }]);
+  });
+});
+
+describe("pickDirectory", () => {
+  it("removes the volume from an Android directory's name", async () => {
+    jest.replaceProperty(Platform, "OS", "android");
+    Directory.pickDirectoryAsync.mockResolvedValue(new Directory("content://storage/tree/primary%3ADCIM"));
+    expect(await nativePickers.pickDirectory()).toMatchObject({ name: "DCIM" });
+  });
+
+  it("rejects on a failure other than cancellation", async () => {
+    Directory.pickDirectoryAsync.mockRejectedValue(createCodedError("ERR_PICKING_IN_PROGRESS"));
+    await expect(nativePickers.pickDirectory()).rejects.toThrow("ERR_PICKING_IN_PROGRESS");
+  });
+});
