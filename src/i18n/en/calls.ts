@@ -1,1 +1,3 @@
-export const calls = {} as const;
+export const calls = {
+  incoming: "Incoming call",
+} as const;

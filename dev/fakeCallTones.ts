@@ -1,0 +1,10 @@
+import type { CallTone, CallTones } from "../src/platform/callTones";
+
+export interface FakeCallTones extends CallTones {
+  tone: CallTone | null;
+}
+
+export function createFakeCallTones(): FakeCallTones {
+  const tones: FakeCallTones = { tone: null, setTone: (tone) => (tones.tone = tone) };
+  return tones;
+}

@@ -1,0 +1,74 @@
+import { getErrorMessage } from "../common/logger";
+import { i18n } from "../i18n/i18n";
+import type { SystemCallEndCause } from "../platform/systemCalls";
+import type { ServiceContext } from "../sessions/serviceContext";
+import { isAwaitingAnswer } from "./callStateMachine";
+import type { Call, EndReason } from "./callTypes";
+
+const END_CAUSES: Record<EndReason, SystemCallEndCause> = {
+  hangUp: "local",
+  peerHangUp: "remote",
+  busy: "remote",
+  unanswered: "unanswered",
+  microphoneUnavailable: "failed",
+  peerMicrophoneUnavailable: "failed",
+  mediaFailed: "failed",
+  sessionLost: "failed",
+};
+
+/** Presents the current call outside the app's screens: the system's call, tones and the notification. */
+export interface CallAlerts {
+  startCall(call: Call): void;
+  updateCall(call: Call, previousCall: Call): void;
+  /** Rings through a tone and a notification, for a call that the system's screen does not show. */
+  ringInApp(call: Call): void;
+}
+
+export function createCallAlerts({ platform, peers }: ServiceContext): CallAlerts {
+  const { systemCalls, callTones, notifications, logger } = platform;
+  let ringingCallId: string | null = null;
+
+  function getPeerName({ peerId }: Call): string {
+    return peers.getPeer(peerId)?.displayName ?? "";
+  }
+
+  function ringInApp(call: Call): void {
+    if (call.id !== ringingCallId || !isAwaitingAnswer(call)) return;
+    callTones.setTone("ringtone");
+    const body = i18n.t("calls.incoming");
+    notifications.show({ kind: "call", peerId: call.peerId, title: getPeerName(call), body });
+  }
+
+  async function startSystemCall(call: Call): Promise<void> {
+    const isShown = await systemCalls
+      .startCall({ callId: call.id, direction: call.direction, peerName: getPeerName(call) })
+      .catch((error: unknown) => {
+        logger.warn(`Reporting call ${call.id} to the system failed: ${getErrorMessage(error)}`);
+        return false;
+      });
+    if (call.id !== ringingCallId) return;
+    if (call.direction === "outgoing") callTones.setTone("ringback");
+    else if (!isShown) ringInApp(call);
+  }
+
+  function stopRinging({ peerId }: Call): void {
+    ringingCallId = null;
+    callTones.setTone(null);
+    notifications.dismiss({ kind: "call", peerId });
+  }
+
+  return {
+    ringInApp,
+    startCall(call) {
+      ringingCallId = call.id;
+      void startSystemCall(call);
+    },
+    updateCall(call, previousCall) {
+      if (call.state === previousCall.state) return;
+      if (previousCall.state === "ringing") stopRinging(call);
+      if (call.state === "connecting") systemCalls.reportAnswered(call.id);
+      if (call.state === "active") systemCalls.reportConnected(call.id);
+      if (call.endReason !== null) systemCalls.endCall(call.id, END_CAUSES[call.endReason]);
+    },
+  };
+}
