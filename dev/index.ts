@@ -11,7 +11,11 @@ import { createPreviewControls } from "./preview/previewControls";
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
 const query = new URLSearchParams(location.search);
-const platform = createPreviewPlatform({ name: query.get("name"), isDemoDevice: false });
+const platform = createPreviewPlatform({
+  name: query.get("name"),
+  isDemoDevice: false,
+  isIos: query.get("os") === "ios",
+});
 
 startFileServer();
 globalThis.preview = createPreviewControls(platform, registerApp(platform));

@@ -2,8 +2,10 @@ import path from "node:path";
 
 import { createStore } from "../../src/common/store";
 import type { ServicePlatform } from "../../src/platform/platform";
-import { createFakePermissions } from "../fakePermissions";
+import { createFakeAdapters, type FakeAdapters } from "../createFakeAdapters";
+import { createFakeCallMedia } from "../fakeCallMedia";
 import { createMemoryDiscoveryNetwork } from "../memoryDiscovery";
+import { webCryptoAesGcm } from "../webCryptoAesGcm";
 import { createJsonFileStore } from "./adapters/jsonFileStore";
 import { createNodeDatabaseFile } from "./adapters/nodeDatabase";
 import { createNodeFileSystem } from "./adapters/nodeFileSystem";
@@ -21,21 +23,23 @@ export function createNodePlatform({
   dataDirectory,
   outputDirectory,
   address,
-}: NodePlatformOptions): ServicePlatform {
+}: NodePlatformOptions): ServicePlatform & FakeAdapters {
+  const fileSystem = createNodeFileSystem({
+    dataDirectory,
+    outputDirectory,
+    cacheDirectory: path.join(dataDirectory, "cache"),
+  });
   return {
-    fileSystem: createNodeFileSystem({
-      dataDirectory,
-      outputDirectory,
-      cacheDirectory: path.join(dataDirectory, "cache"),
-    }),
+    ...createFakeAdapters(fileSystem),
+    fileSystem,
     sockets: createNodeSockets(address),
     lanMonitor: createStore([{ kind: "ethernet", address, prefixLength: 8 }] as const),
     serviceDiscovery: createMemoryDiscoveryNetwork().createAdapter(() => address),
     databaseFile: createNodeDatabaseFile(path.join(dataDirectory, "lanyard.db")),
     secureStore: createJsonFileStore(path.join(dataDirectory, "secrets.json")),
     preferenceStore: createJsonFileStore(path.join(dataDirectory, "preferences.json")),
-    permissions: createFakePermissions("granted"),
-    appState: createStore("foreground" as const),
+    aesGcm: webCryptoAesGcm,
+    callMedia: createFakeCallMedia(),
     logger: console,
   };
 }

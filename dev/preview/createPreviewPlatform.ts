@@ -4,7 +4,13 @@ import { version } from "../../package.json";
 import { createStore, type Store } from "../../src/common/store";
 import type { LanInterface } from "../../src/platform/lanMonitor";
 import type { Platform } from "../../src/platform/platform";
-import { createFakePermissions, type FakePermissions } from "../fakePermissions";
+import { createFakeAdapters, type FakeAdapters } from "../createFakeAdapters";
+import { createFakeBackgroundTask } from "../fakeBackgroundExecution";
+import { createFakePermissions } from "../fakePermissions";
+import { webCryptoAesGcm } from "../webCryptoAesGcm";
+import { createBrowserCallMedia, type BrowserCallMedia } from "./adapters/browserCallMedia";
+import { browserFileActions } from "./adapters/browserFileActions";
+import { createBrowserPickers } from "./adapters/browserPickers";
 import { createMemoryFileSystem, type MemoryFileSystem } from "./adapters/memoryFileSystem";
 import { createMemoryStore } from "./adapters/memoryStore";
 import { createSqlJsDatabaseFile } from "./adapters/sqlJsDatabase";
@@ -12,19 +18,20 @@ import { createBusDiscovery } from "./network/busDiscovery";
 import { createBusSockets, type BusSockets } from "./network/busSockets";
 
 /** The stand-ins, with the controls that the developer panel and the browser tests use. */
-export interface PreviewPlatform extends Platform {
+export interface PreviewPlatform extends Omit<Platform, keyof FakeAdapters>, FakeAdapters {
   address: string;
   sockets: BusSockets;
   fileSystem: MemoryFileSystem;
-  permissions: FakePermissions;
+  callMedia: BrowserCallMedia;
   lanMonitor: Store<readonly LanInterface[]>;
-  appState: Store<"foreground" | "background">;
 }
 
 export interface PreviewPlatformOptions {
   /** Skips first launch. */
   name: string | null;
   isDemoDevice: boolean;
+  /** Follows the background rules of iOS instead of Android's. */
+  isIos?: boolean;
 }
 
 function createAddress(): string {
@@ -32,10 +39,17 @@ function createAddress(): string {
   return `192.168.${createOctet()}.${createOctet()}`;
 }
 
-export function createPreviewPlatform({ name, isDemoDevice }: PreviewPlatformOptions): PreviewPlatform {
+export function createPreviewPlatform({
+  name,
+  isDemoDevice,
+  isIos,
+}: PreviewPlatformOptions): PreviewPlatform {
   const address = createAddress();
   const isOnboarded = name !== null;
+  const fileSystem = createMemoryFileSystem(address);
   return {
+    ...createFakeAdapters(fileSystem),
+    ...(isIos && { backgroundExecution: createFakeBackgroundTask() }),
     address,
     sockets: createBusSockets(address),
     lanMonitor: createStore<readonly LanInterface[]>([{ kind: "wifi", address, prefixLength: 16 }]),
@@ -45,9 +59,12 @@ export function createPreviewPlatform({ name, isDemoDevice }: PreviewPlatformOpt
     preferenceStore: createMemoryStore(
       isOnboarded ? { displayName: JSON.stringify(name), isOnboardingComplete: "true" } : {},
     ),
-    fileSystem: createMemoryFileSystem(address),
+    fileSystem,
     permissions: createFakePermissions(isOnboarded ? "granted" : "undetermined"),
-    appState: createStore<"foreground" | "background">("foreground"),
+    aesGcm: webCryptoAesGcm,
+    callMedia: createBrowserCallMedia(isDemoDevice),
+    pickers: createBrowserPickers(fileSystem),
+    fileActions: browserFileActions,
     logger: console,
     systemInfo: {
       appVersion: version,

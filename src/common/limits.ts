@@ -33,6 +33,8 @@ export const MAX_BATCH_FILE_COUNT = 100_000;
 export const MAX_PATH_DEPTH = 32;
 export const MAX_FILE_NAME_BYTES = 255;
 export const PARTIAL_FILE_EXPIRY_MS = 7 * DAY_MS;
+export const TRANSFER_STALL_TIMEOUT_MS = 10 * SECOND_MS;
+export const MAX_PENDING_OFFERS_PER_PEER = 32;
 
 // Chat
 export const MAX_MESSAGE_LENGTH = 4000;
@@ -40,6 +42,9 @@ export const MAX_ATTACHMENT_BYTES = 200 * MEGABYTE;
 export const MIN_FREE_BYTES_AFTER_ATTACHMENT = 500 * MEGABYTE;
 export const MIN_VOICE_NOTE_MS = SECOND_MS;
 export const MAX_VOICE_NOTE_MS = 300 * SECOND_MS;
+export const MESSAGE_ACK_TIMEOUT_MS = 15 * SECOND_MS;
+export const MAX_UNACKNOWLEDGED_MESSAGES = 32;
+export const MAX_STAGED_ATTACHMENTS = 10;
 
 // Calls
 export const RING_TIMEOUT_MS = 45 * SECOND_MS;
@@ -47,6 +52,12 @@ export const MEDIA_CONNECT_TIMEOUT_MS = 15 * SECOND_MS;
 
 // Invitations
 export const INVITATION_RETRY_DELAY_MS = 5 * SECOND_MS;
+export const INVITATION_ALERT_INTERVAL_MS = 30 * SECOND_MS;
+
+// Background
+export const SUSPEND_DELAY_MS = 25 * SECOND_MS;
+export const MESSAGE_ALERT_INTERVAL_MS = 10 * SECOND_MS;
+export const PROGRESS_NOTIFICATION_INTERVAL_MS = SECOND_MS;
 
 // Pets
 export const PET_HUNGER_MS = DAY_MS;

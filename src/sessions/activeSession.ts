@@ -30,6 +30,7 @@ export class ActiveSession implements Session {
   private readonly chunkQueue: ChunkQueue;
   private closeReason: CloseReason = "connectionLost";
   private idleMs = 0;
+  private lastHeartbeatAt = Date.now();
 
   constructor({ channel, peerId, isInitiator, isFirstMeeting, router, onClosed }: ActiveSessionOptions) {
     const { connection } = channel;
@@ -72,8 +73,9 @@ export class ActiveSession implements Session {
   private receiveFrame(frame: Frame): void {
     if (frame.type === "chunk") return this.router.routeChunk(this, frame);
     const unsealedFrame = this.channel.unseal(frame);
-    if (!unsealedFrame || parseFrame(heartbeatFrame, unsealedFrame)) return;
-    if (parseFrame(sessionRejectFrame, unsealedFrame)) this.close("peerDisconnected");
+    if (!unsealedFrame) return;
+    if (parseFrame(heartbeatFrame, unsealedFrame)) this.sendOverdueHeartbeat();
+    else if (parseFrame(sessionRejectFrame, unsealedFrame)) this.close("peerDisconnected");
     else this.router.routeFrame(this, unsealedFrame);
   }
 
@@ -83,6 +85,16 @@ export class ActiveSession implements Session {
     this.idleMs = connection.hasReceivedData ? 0 : this.idleMs + HEARTBEAT_INTERVAL_MS;
     connection.hasReceivedData = false;
     if (this.idleMs >= IDLE_TIMEOUT_MS) this.close("connectionLost");
-    else this.send(heartbeatFrame, this.id, {});
+    else this.sendHeartbeat();
+  }
+
+  // A sleeping Android phone runs no timers, but an arriving packet wakes it.
+  private sendOverdueHeartbeat(): void {
+    if (Math.abs(Date.now() - this.lastHeartbeatAt) > HEARTBEAT_INTERVAL_MS) this.sendHeartbeat();
+  }
+
+  private sendHeartbeat(): void {
+    this.lastHeartbeatAt = Date.now();
+    this.send(heartbeatFrame, this.id, {});
   }
 }

@@ -1,6 +1,13 @@
+import { createCallService } from "../calls/callService";
+import type { CallService } from "../calls/callTypes";
+import { createDiscoveryService, type DiscoveryService } from "../discovery/discoveryService";
 import { createIdentityService } from "../identity/identityService";
+import type { InvitationChannel } from "../invitations/invitationChannel";
+import { createInvitationService, type InvitationService } from "../invitations/invitationService";
 import { createPeerService } from "../peers/peerService";
+import { createPetService, type PetService } from "../pets/petService";
 import type { ServicePlatform } from "../platform/platform";
+import { createLibraryService, type LibraryService } from "../savedDevices/libraryService";
 import type { ServiceContext } from "../sessions/serviceContext";
 import { createSessionService } from "../sessions/sessionService";
 import { createSettingsService, type SettingsService } from "../settings/settingsService";
@@ -9,6 +16,11 @@ import { loadPreferences } from "../storage/preferences";
 
 export interface Services extends ServiceContext {
   settings: SettingsService;
+  discovery: DiscoveryService;
+  library: LibraryService;
+  pets: PetService;
+  calls: CallService;
+  invitations: InvitationService;
   /** Starts listening and discovery. First launch comes before it, because it triggers system prompts. */
   start(): Promise<void>;
   /** Stops all activity and closes the database. The services cannot be used afterwards. */
@@ -18,6 +30,8 @@ export interface Services extends ServiceContext {
 export interface ServiceOptions {
   /** The preferred listening port. */
   port?: number;
+  /** Replaces the LAN channel. */
+  invitationChannel?: InvitationChannel;
 }
 
 /** The composition root. Rejects with a `StartupError` if the keys or the database cannot be read. */
@@ -33,14 +47,31 @@ export async function createServices(
   const context: ServiceContext = { platform, storage, preferences, identity, peers, sessions };
 
   const settings = createSettingsService(context);
+  const discovery = createDiscoveryService(context);
+  const library = createLibraryService(context);
+  const pets = createPetService(context);
+  const calls = createCallService(context);
+  const invitations = createInvitationService(context, options.invitationChannel);
 
   return {
     ...context,
     settings,
+    discovery,
+    library,
+    pets,
+    calls,
+    invitations,
     async start() {
+      pets.start();
+      await invitations.start();
       await sessions.start();
+      discovery.start();
     },
     async dispose() {
+      discovery.stop();
+      invitations.dispose();
+      calls.dispose();
+      pets.dispose();
       await sessions.stop();
       storage.database.close();
     },

@@ -20,5 +20,24 @@ export const MIGRATIONS: readonly string[] = [
     body BLOB NOT NULL
   );
   CREATE INDEX calls_by_peer ON calls (peer_id, sort_order);
+
+  CREATE TABLE transfer_batches (id TEXT PRIMARY KEY, nonce BLOB NOT NULL, body BLOB NOT NULL);
+  CREATE TABLE transfer_pages (id TEXT PRIMARY KEY, nonce BLOB NOT NULL, body BLOB NOT NULL);
+
+  CREATE TABLE messages (
+    sort_order INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
+    peer_id TEXT NOT NULL,
+    status TEXT NOT NULL,
+    failure TEXT,
+    is_read INTEGER NOT NULL,
+    nonce BLOB NOT NULL,
+    body BLOB NOT NULL
+  );
+  CREATE INDEX messages_by_peer ON messages (peer_id, sort_order);
+  CREATE INDEX messages_unread ON messages (peer_id) WHERE is_read = 0;
+  CREATE INDEX messages_undelivered ON messages (peer_id, status, sort_order) WHERE status != 'delivered';
+  CREATE TABLE deleted_messages (id TEXT PRIMARY KEY);
+  CREATE TABLE drafts (id TEXT PRIMARY KEY, nonce BLOB NOT NULL, body BLOB NOT NULL);
   `,
 ];

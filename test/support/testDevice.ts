@@ -2,19 +2,19 @@ import path from "node:path";
 
 import { onTestFinished } from "vitest";
 
-import { createFakePermissions, type FakePermissions } from "../../dev/fakePermissions";
+import type { FakeAdapters } from "../../dev/createFakeAdapters";
 import { createNodePlatform } from "../../dev/peer/createNodePlatform";
 import { createStore, type Store } from "../../src/common/store";
 import type { LanInterface } from "../../src/platform/lanMonitor";
 import type { ServicePlatform } from "../../src/platform/platform";
 import type { Endpoint } from "../../src/platform/sockets";
 import type { RequestAnswer } from "../../src/sessions/sessionTypes";
-import { createServices, type Services } from "../../src/shell/createServices";
+import { createServices, type ServiceOptions, type Services } from "../../src/shell/createServices";
 import { createLoopbackAddress } from "./loopbackAddress";
 import { createTemporaryDirectory } from "./temporaryDirectory";
 import { waitUntil } from "./waitUntil";
 
-export interface TestDeviceOptions {
+export interface TestDeviceOptions extends ServiceOptions {
   name?: string;
   address?: string;
   /** The `directory` of an earlier device, to start with its keys and data. */
@@ -23,16 +23,15 @@ export interface TestDeviceOptions {
   override?(platform: ServicePlatform, address: string): Partial<ServicePlatform>;
 }
 
-export interface TestDevice extends Services {
+export interface TestDevice
+  extends Services, Pick<FakeAdapters, "appState" | "permissions" | "notifications"> {
   /** The id under which other devices store this one. */
   id: string;
   address: string;
   endpoint: Endpoint;
   directory: string;
   logLines: string[];
-  permissions: FakePermissions;
   lanInterfaces: Store<readonly LanInterface[]>;
-  appState: Store<"foreground" | "background">;
   /** Disposes of this device and starts another on the same data. */
   restart(changes?: TestDeviceOptions): Promise<TestDevice>;
 }
@@ -46,21 +45,17 @@ export async function createTestDevice(options: TestDeviceOptions = {}): Promise
   } = options;
   const logLines: string[] = [];
   const lanInterfaces = createStore<readonly LanInterface[]>([{ kind: "wifi", address, prefixLength: 8 }]);
-  const appState = createStore<"foreground" | "background">("foreground");
-  const permissions = createFakePermissions("granted");
-  const platform: ServicePlatform = {
+  const platform = {
     ...createNodePlatform({
       dataDirectory: path.join(directory, "data"),
       outputDirectory: path.join(directory, "output"),
       address,
     }),
     lanMonitor: lanInterfaces,
-    appState,
-    permissions,
-    logger: { warn: (message) => logLines.push(message) },
+    logger: { warn: (message: string) => logLines.push(message) },
   };
 
-  const services = await createServices({ ...platform, ...options.override?.(platform, address) });
+  const services = await createServices({ ...platform, ...options.override?.(platform, address) }, options);
   let disposal: Promise<void> | undefined;
   const dispose = () => (disposal ??= services.dispose());
   onTestFinished(dispose);
@@ -75,8 +70,9 @@ export async function createTestDevice(options: TestDeviceOptions = {}): Promise
     directory,
     logLines,
     lanInterfaces,
-    appState,
-    permissions,
+    appState: platform.appState,
+    permissions: platform.permissions,
+    notifications: platform.notifications,
     dispose,
     async restart(changes) {
       await dispose();
