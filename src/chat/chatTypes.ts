@@ -3,8 +3,7 @@ import type { ReadableStore } from "../common/store";
 import type { PickedMedia } from "../platform/chatMedia";
 import type { FileUri } from "../platform/fileSystem";
 import type { AttachmentContent, MessageContent, VisualContent } from "../protocol/chatFrames";
-
-export type MessageDirection = "in" | "out";
+import type { Direction, Progress } from "../transfers/transferTypes";
 
 export type MessageStatus =
   /** Outgoing: waits for a session, or its attachment is in transit. */
@@ -35,7 +34,7 @@ export interface Message {
   /** Chosen by the sender. */
   id: string;
   peerId: string;
-  direction: MessageDirection;
+  direction: Direction;
   /** Increases in the order in which this device stored its messages. */
   sortOrder: number;
   status: MessageStatus;
@@ -87,14 +86,14 @@ export interface ChatService {
   readonly unreadCounts: ReadableStore<ReadonlyMap<string, number>>;
   /** By peer id. A peer with no message is absent. */
   readonly lastMessages: ReadableStore<ReadonlyMap<string, Message>>;
-  /** From 0 to 1 by message key, for each attachment in transit. */
-  readonly attachmentProgress: ReadableStore<ReadonlyMap<string, number>>;
   /** By peer id. An empty draft is absent. */
   readonly drafts: ReadableStore<ReadonlyMap<string, Draft>>;
   /** Emitted once for each new incoming message, before its attachment has arrived. */
   onMessageReceived: Subscribe<Message>;
 
   openConversation(peerId: string): Conversation;
+  /** Null unless the message's attachment is in transit. */
+  getAttachmentProgress(message: Message): ReadableStore<Progress | null>;
   /** Trims `text`. Throws a RangeError if it is blank or longer than MAX_MESSAGE_LENGTH. */
   sendText(peerId: string, text: string): Message;
   /** Deletes the plaintext recording. */
