@@ -1,7 +1,9 @@
 import type { Subscribe } from "../common/emitter";
 
-/** "call" rings, and the user cannot swipe it away. */
-export type NotificationKind = "invitation" | "message" | "fileOffer" | "call" | "missedCall";
+export const NOTIFICATION_KINDS = ["invitation", "message", "fileOffer", "call", "missedCall"] as const;
+
+/** On Android, "call" plays the ringtone and stays until it is tapped or dismissed by the app. */
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
 /** At most one notification exists for each kind and peer. */
 export interface NotificationKey {
