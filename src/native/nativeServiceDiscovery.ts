@@ -19,7 +19,10 @@ export function createNativeServiceDiscovery(logger: Logger): ServiceDiscovery {
     publish({ instanceName, port, txt }) {
       const publication = publisher
         .publishService({ ...SERVICE_TYPE, name: instanceName, port, txt })
-        .catch((error) => logFailure("publish", error));
+        .catch((error) => {
+          logFailure("publish", error);
+          return null;
+        });
       // The library can withdraw only a completed registration, under the name that the system assigned.
       return () =>
         void publication
