@@ -1,1 +1,17 @@
-export const pets = {} as const;
+export const pets = {
+  title: "Pets",
+  ownPet: "Your pet",
+  peerPet: "{{name}}’s pet",
+  notShared: "You’ll meet this pet the next time you connect.",
+  giveFood: "Give food",
+  careHint: "A meal keeps your pet happy for a day. It grows every week.",
+  chooseSpecies: "Choose your pet",
+  speciesHint: "Your pet is also your avatar. It keeps its age when you switch.",
+  saveFailed: "Couldn’t save your pet. Please try again.",
+  fields: { species: "Species", food: "Food", mood: "Mood", lifeStage: "Life stage" },
+  fieldValue: "{{field}}: {{value}}",
+  species: { cat: "Cat", dog: "Dog", rabbit: "Rabbit", bird: "Bird" },
+  foods: { fish: "Fish", meat: "Meat", carrot: "Carrot", seed: "Seed", none: "None yet" },
+  moods: { happy: "Happy", calm: "Calm", hungry: "Hungry", sleepy: "Sleepy" },
+  lifeStages: { baby: "Baby", young: "Young", adult: "Adult", elder: "Elder" },
+} as const;

@@ -19,11 +19,8 @@ const EYES: Record<EyeShape, ReactNode> = {
   ),
   bright: (
     <>
-      <Path
-        d="M-4.6 2.6C-5.4 -7.8 5.4 -7.8 4.6 2.6Q4.4 3.8 3.2 3.3Q0 2 -3.2 3.3Q-4.4 3.8 -4.6 2.6Z"
-        fill={ink}
-      />
-      <Circle cx={1.3} cy={-2} r={1.6} fill={white} />
+      <Path d="M-4.2 3C-6.4 -8.2 6.4 -8.2 4.2 3Q3.8 4.5 2.6 4.1Q0 3.3 -2.6 4.1Q-3.8 4.5 -4.2 3Z" fill={ink} />
+      <Path d="M0.6 -4.2Q1 -1.6 3.4 -1.2Q1 -0.8 0.6 1.8Q0.2 -0.8 -2.2 -1.2Q0.2 -1.6 0.6 -4.2Z" fill={white} />
     </>
   ),
   pleading: (

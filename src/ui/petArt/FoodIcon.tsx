@@ -6,9 +6,9 @@ import { ART_COLORS } from "./petAppearance";
 import { Line } from "./primitives";
 
 const SEED_TRANSFORMS = [
-  "translate(13 29) rotate(-32)",
-  "translate(35 30) rotate(34)",
-  "translate(24 19) scale(1.1)",
+  "translate(14 14) rotate(-28) scale(0.82)",
+  "translate(35 17) rotate(42) scale(0.86)",
+  "translate(22 36) rotate(-105) scale(0.92)",
 ];
 
 const FOODS: Record<PetFood, ReactNode> = {
@@ -50,8 +50,14 @@ const FOODS: Record<PetFood, ReactNode> = {
   ),
   seed: SEED_TRANSFORMS.map((transform) => (
     <G key={transform} transform={transform}>
-      <Path d="M0 -13C4 -9 7.5 -2 7.5 4C7.5 14 -7.5 14 -7.5 4C-7.5 -2 -4 -9 0 -13Z" fill="#d9a35f" />
-      <Line d="M-1.5 -6Q-4.5 2 -2.6 7.5M1.5 -6Q4.5 2 2.6 7.5" color="#8a5638" width={1.5} />
+      <Path
+        d="M0 -13C4 -9 7.5 -2 7.5 4C7.5 14 -7.5 14 -7.5 4C-7.5 -2 -4 -9 0 -13Z"
+        fill="#6f6686"
+        stroke="#d9b787"
+        strokeWidth={1.8}
+        strokeLinejoin="round"
+      />
+      <Line d="M-1.5 -6Q-4.5 2 -2.6 7.5M1.5 -6Q4.5 2 2.6 7.5" color="#fff2d9" width={1.5} />
     </G>
   )),
 };

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Ellipse, G, Path } from "react-native-svg";
 
 import { ART_COLORS } from "./petAppearance";
-import { Line } from "./primitives";
+import { Drool, Line } from "./primitives";
 import type { MouthShape } from "./speciesParts";
 
 const MOUTHS: Record<MouthShape, ReactNode> = {
@@ -16,7 +16,7 @@ const MOUTHS: Record<MouthShape, ReactNode> = {
   ),
   frown: (
     <>
-      <Path d="M4.2 6C5.5 8 6.6 9.4 6.6 10.8A2.1 2.1 0 0 1 2.4 10.8C2.4 9.4 3.4 8 4.2 6Z" fill="#8fd8ff" />
+      <Drool transform="translate(4.2 5.5)" />
       <Line d="M0 0V3.2M-4.4 6Q0 0.8 4.4 6" width={1.6} />
     </>
   ),

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Ellipse, G, Path } from "react-native-svg";
 
 import type { PetLifeStage, PetMood, PetSpecies } from "../../protocol/petFrames";
-import { ElderBrows, Neckwear, Spectacles } from "./accessories";
+import { ElderBrows, EmptyBowl, Neckwear, Spectacles } from "./accessories";
 import { birdParts } from "./birdParts";
 import { catParts } from "./catParts";
 import { dogParts } from "./dogParts";
@@ -41,14 +41,14 @@ const EXPRESSIONS: Record<PetMood, Expression> = {
   happy: { eyeShape: "bright", mouthShape: "open", earDroop: 0, headTiltDegrees: -5 },
   calm: { eyeShape: "round", mouthShape: "smile", earDroop: 0.1, headTiltDegrees: 0 },
   hungry: { eyeShape: "pleading", mouthShape: "frown", earDroop: 1, headTiltDegrees: 0 },
-  sleepy: { eyeShape: "closed", mouthShape: "small", earDroop: 0.55, headTiltDegrees: 9 },
+  sleepy: { eyeShape: "closed", mouthShape: "small", earDroop: 0.55, headTiltDegrees: 7 },
 };
 
 const PROPORTIONS: Record<PetLifeStage, Proportions> = {
-  baby: { centerY: 59, scale: 0.84, bodyWidthScale: 0.7, earScale: 0.76, eyeScale: 1.28 },
-  young: { centerY: 54, scale: 0.93, bodyWidthScale: 0.84, earScale: 0.94, eyeScale: 1.12 },
-  adult: { centerY: 49, scale: 1.03, bodyWidthScale: 1, earScale: 1, eyeScale: 1 },
-  elder: { centerY: 51, scale: 1.02, bodyWidthScale: 1.15, earScale: 0.96, eyeScale: 0.84 },
+  baby: { centerY: 58, scale: 0.9, bodyWidthScale: 0.72, earScale: 0.76, eyeScale: 1.3 },
+  young: { centerY: 54, scale: 0.95, bodyWidthScale: 0.86, earScale: 0.9, eyeScale: 1.17 },
+  adult: { centerY: 50, scale: 1.02, bodyWidthScale: 1, earScale: 0.96, eyeScale: 1.08 },
+  elder: { centerY: 52, scale: 1.01, bodyWidthScale: 1.15, earScale: 0.93, eyeScale: 0.88 },
 };
 
 function getExpression(mood: PetMood, pose: PetPose): Expression {
@@ -86,40 +86,45 @@ export function PetFigure({
   const { eyeShape, mouthShape, earDroop, headTiltDegrees } = getExpression(mood, pose);
   const coat = species === "bird" ? appearance.feathers : appearance.fur;
   const isElder = lifeStage === "elder";
-  const isWorried = mood === "hungry";
+  const isHungry = mood === "hungry";
 
   return (
-    <G transform={`translate(50 ${centerY + offsetY}) scale(${scale})`}>
-      <G transform={`scale(${bodyWidthScale} 1)`}>
-        {species === "bird" && (
+    <>
+      {" "}
+      <G transform={`translate(50 ${centerY + offsetY}) scale(${scale})`}>
+        <G transform={`scale(${bodyWidthScale} 1)`}>
+          {species === "bird" && (
+            <Mirrored>
+              <Path
+                transform={`rotate(${mood === "happy" ? -62 : -8} 21 26)`}
+                d="M18 20C30 20 38 34 36 50C26 49 16 38 18 20Z"
+                fill={coat.marking}
+              />
+            </Mirrored>
+          )}
+          <Path d="M-17 14H17C26 24 30 40 29 58H-29C-30 40 -26 24 -17 14Z" fill={coat.shade} />
+          <Ellipse cy={44} rx={15} ry={14} fill={coat.highlight} />
+        </G>
+        <Neckwear lifeStage={lifeStage} color={appearance.accent} />
+        <G transform={`rotate(${headTiltDegrees} 0 16)`}>
+          <Ellipse cy={19} rx={17} ry={9.5} fill={ART_COLORS.ink} opacity={0.13} />
+          <Head
+            coat={coat}
+            marking={appearance.marking}
+            earScale={earScale}
+            earDroop={isElder ? Math.max(earDroop, 0.35) : earDroop}
+          />
           <Mirrored>
-            <Path
-              transform={`rotate(${mood === "happy" ? -62 : -8} 21 26)`}
-              d="M18 20C30 20 38 34 36 50C26 49 16 38 18 20Z"
-              fill={coat.marking}
-            />
+            <Ellipse cx={19.5} cy={10} rx={4.4} ry={2.9} fill={ART_COLORS.blush} opacity={0.65} />
           </Mirrored>
-        )}
-        <Path d="M-17 14H17C26 24 30 40 29 60H-29C-30 40 -26 24 -17 14Z" fill={coat.shade} />
-        <Ellipse cy={46} rx={15} ry={19} fill={coat.highlight} />
+          {isElder && <Spectacles />}
+          <Eyes shape={eyeShape} scale={eyeScale} />
+          {isHungry && !isElder && <Line d="M9 -11Q12 -8 17 -8M-9 -11Q-12 -8 -17 -8" width={1.6} />}
+          {isElder && <ElderBrows isWorried={isHungry} />}
+          <Snout mouthShape={mouthShape} />
+        </G>
       </G>
-      <Neckwear lifeStage={lifeStage} color={appearance.accent} />
-      <G transform={`rotate(${headTiltDegrees} 0 16)`}>
-        <Head
-          coat={coat}
-          marking={appearance.marking}
-          earScale={earScale}
-          earDroop={isElder ? Math.max(earDroop, 0.35) : earDroop}
-        />
-        <Mirrored>
-          <Ellipse cx={19.5} cy={10} rx={4.4} ry={2.9} fill={ART_COLORS.blush} opacity={0.65} />
-        </Mirrored>
-        <Eyes shape={eyeShape} scale={eyeScale} />
-        {isWorried && !isElder && <Line d="M9 -11Q12 -8 17 -8M-9 -11Q-12 -8 -17 -8" width={1.6} />}
-        {isElder && <Spectacles />}
-        {isElder && <ElderBrows isWorried={isWorried} />}
-        <Snout mouthShape={mouthShape} />
-      </G>
-    </G>
+      {isHungry && <EmptyBowl color={appearance.accent} pawColor={coat.base} />}
+    </>
   );
 }

@@ -1,48 +1,53 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import Svg, { Circle, Path } from "react-native-svg";
+import Svg, { Circle, Ellipse, G, Path, Rect } from "react-native-svg";
 
 import { useTheme } from "../useTheme";
-import { PetPortrait } from "./PetPortrait";
+import { ART_COLORS, getPetAppearance } from "./petAppearance";
+import { PetFigure } from "./PetFigure";
+import { Line, Mirrored } from "./primitives";
 
 const VIEW_BOX = { width: 280, height: 170 };
+const STRAP_Y = 152;
+const STRAP_COLOR = "#4f43b8";
 
-const PORTRAITS = [
-  { species: "rabbit", mood: "calm", lifeStage: "young", seed: "00050000", x: 0, y: 22, size: 70 },
-  { species: "cat", mood: "happy", lifeStage: "adult", seed: "00000000", x: 58, y: 70, size: 96 },
-  { species: "dog", mood: "happy", lifeStage: "young", seed: "00020101", x: 130, y: 2, size: 86 },
-  { species: "bird", mood: "calm", lifeStage: "baby", seed: "00030002", x: 208, y: 78, size: 72 },
+/** Back to front. Each body ends behind the strap. */
+const GROUP = [
+  { species: "rabbit", mood: "calm", lifeStage: "young", seed: "00050000", x: 58, scale: 0.82 },
+  { species: "dog", mood: "happy", lifeStage: "adult", seed: "00020101", x: 176, scale: 0.98 },
+  { species: "cat", mood: "calm", lifeStage: "adult", seed: "00000000", x: 110, scale: 0.94 },
+  { species: "bird", mood: "happy", lifeStage: "baby", seed: "00020200", x: 228, scale: 0.72 },
 ] as const;
 
-/** The four pets, joined by one cord. The height is 0.61 × `width`. */
+/** The four pets behind a lanyard strap, under a Wi-Fi signal. The height is 0.61 × `width`. */
 export function PetGroupIllustration({ width = 240 }: { width?: number }): ReactNode {
   const { accent } = useTheme().tones;
-  const scale = width / VIEW_BOX.width;
+  const height = (width * VIEW_BOX.height) / VIEW_BOX.width;
   return (
-    <View aria-hidden>
-      <Svg
-        width={width}
-        height={VIEW_BOX.height * scale}
-        viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}
-      >
-        <Path
-          d="M35 57C10 130 50 146 106 118C130 90 60 30 120 30C140 30 160 40 173 45C230 10 268 40 244 114"
-          fill="none"
-          stroke={accent.border}
-          strokeWidth={4}
-          strokeLinecap="round"
-          strokeDasharray="0.1 9"
-        />
-        <Circle cx={180} cy={128} r={6} fill={accent.fill} stroke={accent.border} />
-        <Circle cx={84} cy={16} r={4} fill={accent.fill} stroke={accent.border} />
-      </Svg>
-      {PORTRAITS.map(({ x, y, size, ...portrait }) => (
-        <View key={portrait.species} style={[styles.portrait, { left: x * scale, top: y * scale }]}>
-          <PetPortrait {...portrait} size={size * scale} />
-        </View>
+    <Svg aria-hidden width={width} height={height} viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}>
+      <Path d="M4 160V140A136 136 0 0 1 276 140V160Z" fill={accent.fill} />
+      <Path d="M18 160V140A122 122 0 0 1 262 140V160Z" fill={accent.solid} />
+      <Line d="M122 41Q140 26 158 41M129.5 49.5Q140 41 150.5 49.5" color={ART_COLORS.white} width={4.5} />
+      <Circle cx={140} cy={57} r={3.4} fill={ART_COLORS.white} />
+      {GROUP.map(({ seed, x, scale, ...figure }) => (
+        <G key={figure.species} transform={`translate(${x} ${STRAP_Y}) scale(${scale}) translate(-50 -96)`}>
+          <PetFigure {...figure} appearance={getPetAppearance(seed)} />
+        </G>
       ))}
-    </View>
+      <Rect y={STRAP_Y} width={VIEW_BOX.width} height={18} rx={9} fill={STRAP_COLOR} />
+      <Path
+        d="M12 163H268"
+        stroke={accent.solid}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+        strokeDasharray="5 6"
+      />
+      {GROUP.filter(({ species }) => species !== "bird").map(({ species, seed, x, scale }) => (
+        <G key={species} transform={`translate(${x} ${STRAP_Y}) scale(${scale})`}>
+          <Mirrored>
+            <Ellipse cx={17} rx={7} ry={5.5} fill={getPetAppearance(seed).fur.base} />
+          </Mirrored>
+        </G>
+      ))}
+    </Svg>
   );
 }
-
-const styles = StyleSheet.create({ portrait: { position: "absolute" } });

@@ -8,18 +8,27 @@ import { getPetAppearance } from "./petAppearance";
 import { PetFigure, type PetFigureProps } from "./PetFigure";
 
 export interface PetPortraitProps extends Omit<PetFigureProps, "appearance"> {
-  /** Hexadecimal, usually a fingerprint. Selects the circle's colour, the coat and the markings. */
+  /** Hexadecimal, usually a fingerprint. Selects the background colour, the coat and the markings. */
   seed: string;
   size: number;
+  shape?: "circle" | "square";
 }
 
 /** Decorative: the text or the control beside it carries the accessibility label. */
-export const PetPortrait = memo(function PetPortrait({ seed, size, ...figure }: PetPortraitProps): ReactNode {
+export const PetPortrait = memo(function PetPortrait({
+  seed,
+  size,
+  shape = "circle",
+  ...figure
+}: PetPortraitProps): ReactNode {
   const appearance = getPetAppearance(seed);
   return (
     <View
       aria-hidden
-      style={[styles.circle, { width: size, height: size, backgroundColor: appearance.background }]}
+      style={[
+        shape === "circle" && styles.circle,
+        { width: size, height: size, backgroundColor: appearance.background },
+      ]}
     >
       <Svg width={size} height={size} viewBox="0 0 100 100">
         <PetFigure {...figure} appearance={appearance} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Circle, Ellipse, Path, Rect } from "react-native-svg";
+import { Circle, Ellipse, G, Path, Rect } from "react-native-svg";
 
 import type { PetLifeStage, PetMood } from "../../protocol/petFrames";
 import { EYE_OFFSET_X } from "./Eyes";
@@ -14,8 +14,9 @@ export function Neckwear({ lifeStage, color }: { lifeStage: PetLifeStage; color:
     case "baby":
       return (
         <>
-          <Ellipse cy={25} rx={15} ry={14} fill={white} stroke={color} strokeWidth={2.4} />
-          <Heart transform="translate(0 31.5) scale(0.7)" color={ART_COLORS.tongue} />
+          <Ellipse cy={25} rx={16} ry={15} fill={color} />
+          <Ellipse cy={25} rx={16} ry={15} fill={white} fillOpacity={0.3} stroke={color} strokeWidth={2} />
+          <Heart transform="translate(0 33) scale(0.7)" color={white} />
         </>
       );
     case "young":
@@ -76,26 +77,42 @@ export function ElderBrows({ isWorried }: { isWorried: boolean }): ReactNode {
   );
 }
 
+/** In the coordinates of the whole portrait. */
+export function EmptyBowl({ color, pawColor }: { color: string; pawColor: string }): ReactNode {
+  return (
+    <G transform="translate(50 87)">
+      <Path d="M-19 0H19L23 14H-23Z" fill={white} />
+      <Path d="M-21 7Q0 12 21 7L23 14H-23Z" fill={color} />
+      <Ellipse rx={19} ry={3.8} fill="#c9c6e0" stroke={white} strokeWidth={1.8} />
+      <Mirrored>
+        <Ellipse
+          cx={20}
+          cy={0}
+          rx={5}
+          ry={4.4}
+          fill={pawColor}
+          stroke={ink}
+          strokeOpacity={0.15}
+          strokeWidth={0.8}
+        />
+      </Mirrored>
+    </G>
+  );
+}
+
 /** Drawn beside the head, in the coordinates of the whole portrait. */
 export function MoodSymbol({ mood, color }: { mood: PetMood; color: string }): ReactNode {
   switch (mood) {
     case "happy":
       return (
         <>
-          <Heart transform="translate(89 37) rotate(16) scale(0.85)" color={white} />
+          <Heart transform="translate(90 35) rotate(16) scale(0.85)" color={white} />
           <Heart transform="translate(10.5 40) rotate(-18) scale(0.6)" color={white} />
         </>
       );
-    case "hungry":
-      return (
-        <Line
-          d="M12 68q2 -2.5 4 0t4 0M15 74q2 -2.5 4 0t4 0M80 68q2 -2.5 4 0t4 0M77 74q2 -2.5 4 0t4 0"
-          color={color}
-          width={1.5}
-        />
-      );
     case "sleepy":
-      return <Line d="M17 21h7l-7 8h7M8.5 34h4.5l-4.5 5h4.5" color={color} />;
+      return <Line d="M13.5 24h6.5l-6.5 7.5h6.5M6.5 37h4l-4 4.6h4" color={color} />;
+    case "hungry":
     case "calm":
       return null;
   }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Ellipse, Path } from "react-native-svg";
 
 import { ART_COLORS } from "./petAppearance";
-import { Mirrored } from "./primitives";
+import { Drool, Mirrored } from "./primitives";
 import { getEarTransform, type MouthShape, type SpeciesParts } from "./speciesParts";
 
 const CLOSED_BEAK = (
@@ -21,8 +21,8 @@ const LOWER_BEAKS: Record<MouthShape, ReactNode> = {
   ),
   frown: (
     <>
-      <Path d="M-5.5 9H5.5C5 14 2.5 17.5 0 18C-2.5 17.5 -5 14 -5.5 9Z" fill={ART_COLORS.beakShade} />
-      <Ellipse cy={12} rx={3} ry={3.4} fill={ART_COLORS.ink} />
+      {CLOSED_BEAK}
+      <Drool transform="translate(4.5 12.5)" />
     </>
   ),
 };
@@ -32,7 +32,7 @@ export const birdParts: SpeciesParts = {
   Head: ({ coat, marking, earScale, earDroop }) => (
     <>
       <Path
-        transform={getEarTransform(0, -23, earScale, earDroop * 34)}
+        transform={getEarTransform(0, -23, earScale, earDroop * 40)}
         d="M-3 -21C-10 -24 -15 -30 -12.5 -33.5C-10 -36 -6 -33 -3.5 -29C-5 -36 -3 -42 1 -42C5.5 -42 6 -35 4 -29C7 -33 11.5 -35 13.5 -32C15 -28 9 -23 3 -21Z"
         fill={coat.marking}
       />

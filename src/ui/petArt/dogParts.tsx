@@ -30,7 +30,7 @@ export const dogParts: SpeciesParts = {
       />
       <Mirrored>
         <Path
-          transform={getEarTransform(19, -21, earScale, earDroop * 14 - 12)}
+          transform={getEarTransform(19, -21, earScale, earDroop * 10 - 5)}
           d="M14 -24C22 -29 32 -24 36 -13C40 -3 41 9 34 12C28 14 24.5 7 24 -1C23.5 -10 20 -18 14 -24Z"
           fill={coat.marking}
         />

@@ -4,7 +4,7 @@ export const ART_COLORS = {
   blush: "#ff8fa3",
   tongue: "#ff7a90",
   gold: "#ffd166",
-  beak: "#ff9433",
+  beak: "#ffa22e",
   beakShade: "#e56f1f",
 } as const;
 
@@ -32,7 +32,7 @@ const FEATHER_COATS: Record<CoatName, Coat> = {
   snow: { base: "#f3f6ff", shade: "#d7dff5", marking: "#7a93dd", highlight: "#ffffff" },
   ginger: { base: "#ffd84f", shade: "#f9c233", marking: "#f09a26", highlight: "#fff6d1" },
   slate: { base: "#6fb1f7", shade: "#569aea", marking: "#3b73cf", highlight: "#f0f7ff" },
-  cocoa: { base: "#ff8570", shade: "#f06c5b", marking: "#cc4a45", highlight: "#ffeee3" },
+  cocoa: { base: "#f9706b", shade: "#e85c5c", marking: "#bf3d4a", highlight: "#ffeee3" },
 };
 
 type NonEmptyArray<Item> = readonly [Item, ...Item[]];

@@ -12,7 +12,7 @@ export const rabbitParts: SpeciesParts = {
       <Mirrored>
         <G transform={getEarTransform(10, -15, earScale, earDroop * 48)}>
           <Path
-            d="M4 -14C0 -28 4 -49 13.5 -49C23 -49 23 -28 16 -12Z"
+            d="M4 -14C0 -28 4 -48 13.5 -48C23 -48 23 -28 16 -12Z"
             fill={marking === "patch" ? coat.marking : coat.base}
           />
           <Path d="M8.5 -19C6.5 -28 8.5 -43 13 -43C17.5 -43 17 -28 13.5 -18Z" fill={ART_COLORS.blush} />
@@ -39,7 +39,7 @@ export const rabbitParts: SpeciesParts = {
           d="M-2.8 14.2L0 12.5L2.8 14.2V17.4Q2.8 18.8 1.4 18.8H-1.4Q-2.8 18.8 -2.8 17.4Z"
           fill={ART_COLORS.white}
           stroke={ART_COLORS.ink}
-          strokeWidth={1.1}
+          strokeWidth={0.8}
         />
       )}
       <Mouth shape={mouthShape} y={9.5} />
