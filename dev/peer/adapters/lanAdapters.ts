@@ -1,0 +1,62 @@
+import { networkInterfaces } from "node:os";
+
+import { Bonjour, type Service } from "bonjour-service";
+
+import { createStore } from "../../../src/common/store";
+import type { LanInterface } from "../../../src/platform/lanMonitor";
+import type { ServicePlatform } from "../../../src/platform/platform";
+import type { ResolvedService, ServiceDiscovery } from "../../../src/platform/serviceDiscovery";
+import { parseIpv4 } from "../../../src/sessions/lanAddresses";
+import { createNodeSockets } from "./nodeSockets";
+
+const SERVICE_TYPE = { type: "lanyard", protocol: "tcp" } as const;
+
+/** Tunnels, cellular modems and container bridges. */
+const NON_LAN_INTERFACE_NAME = /^(u?tun|tap|wg|ppp|ipsec|tailscale|zt|ww|docker|br-|veth|virbr)/i;
+
+function listLanInterfaces(): LanInterface[] {
+  return Object.entries(networkInterfaces())
+    .filter(([name]) => !NON_LAN_INTERFACE_NAME.test(name))
+    .flatMap(([, addresses]) => addresses ?? [])
+    .filter(({ family, internal }) => family === "IPv4" && !internal)
+    .map(({ address, cidr }) => ({
+      kind: "ethernet",
+      address,
+      prefixLength: Number(cidr?.split("/")[1] ?? 32),
+    }));
+}
+
+function toResolvedService({ name, port, txt, addresses }: Service): ResolvedService {
+  return {
+    instanceName: name,
+    port,
+    txt: txt ?? {},
+    host: addresses?.find((address) => parseIpv4(address) !== null) ?? null,
+  };
+}
+
+function createBonjourDiscovery(): ServiceDiscovery {
+  let bonjour: Bonjour | undefined;
+  // The multicast socket opens on first use, so the send command never opens it.
+  const getBonjour = (): Bonjour => (bonjour ??= new Bonjour());
+  return {
+    publish({ instanceName, port, txt }) {
+      const service = getBonjour().publish({ ...SERVICE_TYPE, name: instanceName, port, txt });
+      return () => service.stop?.();
+    },
+    browse({ onResolved, onRemoved }) {
+      const browser = getBonjour().find(SERVICE_TYPE, (service) => onResolved(toResolvedService(service)));
+      browser.on("down", (service) => onRemoved(service.name));
+      return () => browser.stop();
+    },
+  };
+}
+
+/** The adapters that `--lan` selects. Interfaces are listed once, at start-up. */
+export function createLanAdapters(): Pick<ServicePlatform, "sockets" | "lanMonitor" | "serviceDiscovery"> {
+  return {
+    sockets: createNodeSockets("0.0.0.0"),
+    lanMonitor: createStore(listLanInterfaces()),
+    serviceDiscovery: createBonjourDiscovery(),
+  };
+}
