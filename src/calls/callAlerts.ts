@@ -2,7 +2,7 @@ import { getErrorMessage } from "../common/logger";
 import { i18n } from "../i18n/i18n";
 import type { SystemCallEndCause } from "../platform/systemCalls";
 import type { ServiceContext } from "../sessions/serviceContext";
-import { isAwaitingAnswer } from "./callStateMachine";
+import { isAwaitingAnswer, isMissedIncomingCall } from "./callStateMachine";
 import type { Call, EndReason } from "./callTypes";
 
 const END_CAUSES: Record<EndReason, SystemCallEndCause> = {
@@ -22,10 +22,12 @@ export interface CallAlerts {
   updateCall(call: Call, previousCall: Call): void;
   /** Rings through a tone and a notification, for a call that the system's screen does not show. */
   ringInApp(call: Call): void;
+  /** Notifies only in the background; in the foreground, the app's screens show it. */
+  notifyMissedCall(call: Call): void;
 }
 
 export function createCallAlerts({ platform, peers }: ServiceContext): CallAlerts {
-  const { systemCalls, callTones, notifications, logger } = platform;
+  const { systemCalls, callTones, notifications, appState, logger } = platform;
   let ringingCallId: string | null = null;
 
   function getPeerName({ peerId }: Call): string {
@@ -51,6 +53,12 @@ export function createCallAlerts({ platform, peers }: ServiceContext): CallAlert
     else if (!isShown) ringInApp(call);
   }
 
+  function notifyMissedCall(call: Call): void {
+    if (appState.get() === "foreground") return;
+    const body = i18n.t("calls.missed");
+    notifications.show({ kind: "missedCall", peerId: call.peerId, title: getPeerName(call), body });
+  }
+
   function stopRinging({ peerId }: Call): void {
     ringingCallId = null;
     callTones.setTone(null);
@@ -59,8 +67,10 @@ export function createCallAlerts({ platform, peers }: ServiceContext): CallAlert
 
   return {
     ringInApp,
+    notifyMissedCall,
     startCall(call) {
       ringingCallId = call.id;
+      notifications.dismiss({ kind: "missedCall", peerId: call.peerId });
       void startSystemCall(call);
     },
     updateCall(call, previousCall) {
@@ -68,6 +78,7 @@ export function createCallAlerts({ platform, peers }: ServiceContext): CallAlert
       if (previousCall.state === "ringing") stopRinging(call);
       if (call.state === "connecting") systemCalls.reportAnswered(call.id);
       if (call.state === "active") systemCalls.reportConnected(call.id);
+      if (isMissedIncomingCall(call)) notifyMissedCall(call);
       if (call.endReason !== null) systemCalls.endCall(call.id, END_CAUSES[call.endReason]);
     },
   };

@@ -74,6 +74,7 @@ export function createCallService(context: ServiceContext): CallService {
       startedAt: now,
     });
     history.addCall(applyCallEvent(call, { type: "end", reason: "busy" }, now));
+    alerts.notifyMissedCall(call);
   }
 
   function receiveInvite(session: Session, signalId: string): void {

@@ -41,6 +41,10 @@ export function isAwaitingAnswer({ state, direction }: CallRecord): boolean {
   return state === "ringing" && direction === "incoming";
 }
 
+export function isMissedIncomingCall({ state, direction }: CallRecord): boolean {
+  return state === "missed" && direction === "incoming";
+}
+
 /** Returns the timeout that runs in the call's state. It is the same object until the timer must restart. */
 export function getCallTimeout({ state, isInterrupted }: Call): CallTimeout | null {
   if (state === "ringing") return RING_TIMEOUT;
