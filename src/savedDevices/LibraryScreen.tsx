@@ -1,14 +1,104 @@
-import type { ReactNode } from "react";
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import { BookmarksSimpleIcon } from "phosphor-react-native/src/icons/BookmarksSimple";
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
 
+import type { Peer } from "../peers/peer";
+import { Button } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
 import { Screen } from "../ui/Screen";
 import { TabHeader } from "../ui/TabHeader";
+import { useServices } from "../ui/useServices";
+import { useStore } from "../ui/useStore";
+import { useTabBarLayout } from "../ui/useTabBarLayout";
+import { listLibrarySections, type LibrarySection } from "./librarySections";
+import type { DeviceGroup } from "./libraryService";
+import { DeleteDeviceSheet } from "./ui/DeleteDeviceSheet";
+import { EditDeviceSheet } from "./ui/EditDeviceSheet";
+import { GroupHeader } from "./ui/GroupHeader";
+import { GroupMenu } from "./ui/GroupMenu";
+import { GroupNameSheet } from "./ui/GroupNameSheet";
+import { SavedDeviceRow } from "./ui/SavedDeviceRow";
+
+type LibraryItem =
+  { type: "header"; key: string; section: LibrarySection } | { type: "device"; key: string; peer: Peer };
+
+function listItems(section: LibrarySection): LibraryItem[] {
+  return [
+    { type: "header", key: `group/${section.group?.id ?? ""}`, section },
+    ...section.devices.map((peer) => ({ type: "device", key: peer.id, peer }) as const),
+  ];
+}
 
 export function LibraryScreen(): ReactNode {
   const { t } = useTranslation();
+  const { library, peers } = useServices();
+  const sections = listLibrarySections(useStore(library.groups), useStore(peers.all));
+  const contentInset = { paddingBottom: useTabBarLayout().reservedHeight };
+  const [isCreatingGroup, setIsCreatingGroup] = useState(false);
+  const [menuGroup, setMenuGroup] = useState<DeviceGroup | null>(null);
+  const [editedPeerId, setEditedPeerId] = useState<string | null>(null);
+  const [deletedPeer, setDeletedPeer] = useState<Peer | null>(null);
+
+  const emptyState = (
+    <EmptyState
+      icon={BookmarksSimpleIcon}
+      title={t("library.empty.title")}
+      message={t("library.empty.message")}
+    >
+      <Button
+        label={t("library.empty.action")}
+        variant="neutral"
+        size="medium"
+        onPress={() => router.navigate("/")}
+      />
+    </EmptyState>
+  );
   return (
     <Screen>
-      <TabHeader title={t("common.tabs.library")} />
+      <TabHeader
+        title={t("common.tabs.library")}
+        action={
+          <Button
+            label={t("library.newGroup")}
+            icon={PlusIcon}
+            size="medium"
+            onPress={() => setIsCreatingGroup(true)}
+          />
+        }
+      />
+      {sections.length === 0 ? (
+        <ScrollView contentContainerStyle={[styles.emptyContent, contentInset]}>{emptyState}</ScrollView>
+      ) : (
+        <FlashList
+          data={sections.flatMap(listItems)}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.type}
+          renderItem={({ item }) =>
+            item.type === "header" ? (
+              <GroupHeader section={item.section} onShowMenu={setMenuGroup} />
+            ) : (
+              <SavedDeviceRow
+                peer={item.peer}
+                onEdit={() => setEditedPeerId(item.peer.id)}
+                onDelete={() => setDeletedPeer(item.peer)}
+              />
+            )
+          }
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={contentInset}
+          ListFooterComponent={sections.every(({ devices }) => devices.length === 0) ? emptyState : null}
+        />
+      )}
+      <GroupNameSheet isOpen={isCreatingGroup} onClose={() => setIsCreatingGroup(false)} />
+      <GroupMenu group={menuGroup} onClose={() => setMenuGroup(null)} />
+      <EditDeviceSheet peerId={editedPeerId} onClose={() => setEditedPeerId(null)} />
+      <DeleteDeviceSheet peer={deletedPeer} onClose={() => setDeletedPeer(null)} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });

@@ -19,6 +19,9 @@ export type GroupNameError = NameError | "duplicate";
 export interface LibraryService {
   /** In the user's order. */
   readonly groups: ReadableStore<readonly DeviceGroup[]>;
+  /** The ids of unsaved peers that this device dialled for a first connection since the app started. */
+  readonly saveOffers: ReadableStore<ReadonlySet<string>>;
+  dismissSaveOffer(peerId: string): void;
   /** `groupId` is the group being renamed, which may keep its own name. */
   validateGroupName(name: string, groupId?: string): GroupNameError | null;
   createGroup(name: string): DeviceGroup;
@@ -34,13 +37,18 @@ export function isNicknameTooLong(nickname: string): boolean {
   return validateName(nickname, MAX_DISPLAY_NAME_LENGTH) === "tooLong";
 }
 
-export function createLibraryService({ storage, peers }: ServiceContext): LibraryService {
+export function createLibraryService({ storage, peers, sessions }: ServiceContext): LibraryService {
   const groupTable = createRecordTable(storage, "device_groups", groupRecordSchema);
   const groups = createStore<readonly DeviceGroup[]>(
     [...groupTable.getAll()]
       .map(([id, record]) => ({ ...record, id }))
       .sort((first, second) => first.sortOrder - second.sortOrder),
   );
+  const saveOffers = createStore<ReadonlySet<string>>(new Set());
+
+  function dismissSaveOffer(peerId: string): void {
+    saveOffers.set(new Set([...saveOffers.get()].filter((offeredId) => offeredId !== peerId)));
+  }
 
   function requireGroup(groupId: string): DeviceGroup {
     const group = groups.get().find(({ id }) => id === groupId);
@@ -67,8 +75,19 @@ export function createLibraryService({ storage, peers }: ServiceContext): Librar
     groupTable.put(id, { name, sortOrder });
   }
 
+  sessions.onSessionOpened(({ peerId, isInitiator, isFirstMeeting }) => {
+    if (isInitiator && isFirstMeeting) saveOffers.set(new Set(saveOffers.get()).add(peerId));
+  });
+  peers.all.subscribe(() => {
+    for (const peerId of saveOffers.get()) {
+      if (peers.getPeer(peerId)?.savedDevice) dismissSaveOffer(peerId);
+    }
+  });
+
   return {
     groups,
+    saveOffers,
+    dismissSaveOffer,
     validateGroupName,
     createGroup(name) {
       const sortOrder = (groups.get().at(-1)?.sortOrder ?? -1) + 1;

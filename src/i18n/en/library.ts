@@ -1,1 +1,51 @@
-export const library = {} as const;
+export const library = {
+  edit: "Edit",
+  newGroup: "New group",
+  ungrouped: "Ungrouped",
+  empty: {
+    title: "Your Library is empty",
+    message: "Save devices you connect to often.",
+    action: "Find nearby devices",
+  },
+  device: {
+    label: "{{name}}, {{state}}",
+    connected: "Connected",
+    nearby: "Nearby",
+    lastConnected: "Last connected: {{day}}",
+    edit: "Edit {{name}}",
+    editTitle: "Edit device",
+    saveTitle: "Save device",
+    nickname: "Nickname",
+    nicknameHelp: "Only you see it. Leave it empty to use the device’s own name.",
+    nicknameTooLong: "Use {{maxLength}} characters or fewer.",
+    group: "Group",
+    delete: "Delete from Library",
+    deleteTitle: "Delete {{name}}?",
+    deleteMessage:
+      "It leaves your Library and can no longer invite you in the background. Your chats and files stay.",
+  },
+  group: {
+    options: "Options for {{name}}",
+    empty: "No devices yet. Edit a device to move it here.",
+    name: "Group name",
+    placeholder: "Home",
+    create: "Create group",
+    rename: "Rename",
+    renameTitle: "Rename group",
+    moveUp: "Move up",
+    moveDown: "Move down",
+    delete: "Delete group",
+    deleteTitle: "Delete {{name}}?",
+    deleteMessage: "Its devices stay in your Library, under Ungrouped.",
+    errors: {
+      empty: "Enter a name.",
+      tooLong: "Use {{maxLength}} characters or fewer.",
+      duplicate: "You already have a group with this name.",
+    },
+  },
+  offer: {
+    title: "Save this device?",
+    message: "Reconnect in one tap.",
+    saved: "{{name}} is saved in your Library",
+  },
+} as const;

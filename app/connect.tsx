@@ -1,0 +1,1 @@
+export { ConnectLinkScreen as default } from "../src/discovery/ui/ConnectLinkScreen";
