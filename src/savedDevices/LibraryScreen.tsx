@@ -1,6 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
-import { BookmarksSimpleIcon } from "phosphor-react-native/src/icons/BookmarksSimple";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +8,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import type { Peer } from "../peers/peer";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
+import { PetGroupIllustration } from "../ui/petArt/PetGroupIllustration";
 import { Screen } from "../ui/Screen";
 import { TabHeader } from "../ui/TabHeader";
 import { useServices } from "../ui/useServices";
@@ -45,7 +45,7 @@ export function LibraryScreen(): ReactNode {
 
   const emptyState = (
     <EmptyState
-      icon={BookmarksSimpleIcon}
+      illustration={<PetGroupIllustration width={200} />}
       title={t("library.empty.title")}
       message={t("library.empty.message")}
     >

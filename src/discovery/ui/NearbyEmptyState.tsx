@@ -1,4 +1,3 @@
-import { BinocularsIcon } from "phosphor-react-native/src/icons/Binoculars";
 import { BroadcastIcon } from "phosphor-react-native/src/icons/Broadcast";
 import { EyeSlashIcon } from "phosphor-react-native/src/icons/EyeSlash";
 import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey";
@@ -11,6 +10,7 @@ import { Pulse } from "../../sessions/ui/Pulse";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { IconDisc } from "../../ui/IconDisc";
+import { PetPortrait } from "../../ui/petArt/PetPortrait";
 import { SPACING } from "../../ui/theme";
 import { useAction } from "../../ui/useAction";
 import { useServices } from "../../ui/useServices";
@@ -19,7 +19,7 @@ import { useStore } from "../../ui/useStore";
 /** Says why the list is empty, and offers the next step. */
 export function NearbyEmptyState({ onShowHelp }: { onShowHelp(): void }): ReactNode {
   const { t } = useTranslation();
-  const { discovery, platform } = useServices();
+  const { discovery, identity, platform } = useServices();
   const runAction = useAction();
   const status = useStore(discovery.status);
   const isPermissionUndetermined = useStore(discovery.permissionStatus) === "undetermined";
@@ -77,7 +77,9 @@ export function NearbyEmptyState({ onShowHelp }: { onShowHelp(): void }): ReactN
   if (status === "browsing") {
     return (
       <EmptyState
-        icon={BinocularsIcon}
+        illustration={
+          <PetPortrait species="cat" mood="sleepy" lifeStage="adult" seed={identity.fingerprint} size={96} />
+        }
         title={t("discovery.empty.title")}
         message={t("discovery.empty.message")}
       >
