@@ -7,7 +7,8 @@ const FEATURES = ["discovery", "transfers", "chat", "calls", "savedDevices", "in
 /** Highest first. A directory imports only from the layers after its own. */
 const LAYERS = [
   ["shell"],
-  ["connections", "settings", "onboarding", "background", "sharing"],
+  ["connections", "settings", "onboarding"],
+  ["background", "sharing"],
   FEATURES,
   ["sessions"],
   ["ui"],

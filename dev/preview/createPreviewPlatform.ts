@@ -9,6 +9,7 @@ import { createFakeBackgroundTask } from "../fakeBackgroundExecution";
 import { createFakePermissions } from "../fakePermissions";
 import { webCryptoAesGcm } from "../webCryptoAesGcm";
 import { createBrowserCallMedia, type BrowserCallMedia } from "./adapters/browserCallMedia";
+import { createBrowserChatMedia, type BrowserChatMedia } from "./adapters/browserChatMedia";
 import { browserFileActions } from "./adapters/browserFileActions";
 import { createBrowserPickers } from "./adapters/browserPickers";
 import { createMemoryFileSystem, type MemoryFileSystem } from "./adapters/memoryFileSystem";
@@ -23,6 +24,7 @@ export interface PreviewPlatform extends Omit<Platform, keyof FakeAdapters>, Fak
   sockets: BusSockets;
   fileSystem: MemoryFileSystem;
   callMedia: BrowserCallMedia;
+  chatMedia: BrowserChatMedia;
   lanMonitor: Store<readonly LanInterface[]>;
 }
 
@@ -63,6 +65,7 @@ export function createPreviewPlatform({
     permissions: createFakePermissions(isOnboarded ? "granted" : "undetermined"),
     aesGcm: webCryptoAesGcm,
     callMedia: createBrowserCallMedia(isDemoDevice),
+    chatMedia: createBrowserChatMedia(fileSystem),
     pickers: createBrowserPickers(fileSystem),
     fileActions: browserFileActions,
     logger: console,

@@ -24,7 +24,7 @@ export function SegmentBar({ peerId, selectedSegment, onSelect }: SegmentBarProp
   function getLabel(name: SessionSegment): string {
     const segment = t(`connections.session.segments.${name}`);
     const hasCount = name === "chat" && unreadCount > 0;
-    return hasCount ? t("connections.session.segmentWithCount", { segment, count: unreadCount }) : segment;
+    return hasCount ? t("connections.session.segmentWithCount", { segment, unreadCount }) : segment;
   }
 
   return (

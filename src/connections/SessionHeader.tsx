@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Peer } from "../peers/peer";
+import { PetSheet } from "../pets/ui/PetSheet";
 import { Avatar } from "../ui/Avatar";
 import { IconButton } from "../ui/IconButton";
 import { PageHeader } from "../ui/PageHeader";
@@ -53,6 +54,7 @@ export function SessionHeader({ peer }: { peer: Peer }): ReactNode {
         onPress={() => setOpenSheet("menu")}
       />
       <SessionMenu peer={peer} isOpen={openSheet === "menu"} onClose={closeSheet} />
+      <PetSheet peerId={peer.id} isOpen={openSheet === "pets"} onClose={closeSheet} />
     </PageHeader>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Avatar } from "../ui/Avatar";
 import { Button } from "../ui/Button";
 import { FullPage } from "../ui/FullPage";
+import { PetGroupIllustration } from "../ui/petArt/PetGroupIllustration";
 import { TextField } from "../ui/TextField";
 import { SPACING } from "../ui/theme";
 import { useDisplayNameForm } from "../ui/useDisplayNameForm";
@@ -16,7 +17,7 @@ export function NamePage({ onSaved }: { onSaved(): void }): ReactNode {
   const form = useDisplayNameForm(onSaved);
   return (
     <FullPage
-      illustration={<Avatar fingerprint={identity.fingerprint} size={140} />}
+      illustration={<PetGroupIllustration />}
       title={t("onboarding.name.title")}
       message={t("onboarding.name.message")}
       buttons={<Button label={t("onboarding.continue")} onPress={form.submit} />}

@@ -3,6 +3,7 @@ import type { AesGcm } from "./aesGcm";
 import type { BackgroundExecution, KeepAwake } from "./backgroundExecution";
 import type { CallMedia } from "./callMedia";
 import type { CallTones } from "./callTones";
+import type { ChatMedia } from "./chatMedia";
 import type { DatabaseFile } from "./database";
 import type { FileActions } from "./fileActions";
 import type { FileSystem } from "./fileSystem";
@@ -46,5 +47,6 @@ export interface Platform extends ServicePlatform {
   systemInfo: SystemInfo;
   haptics: Haptics;
   pickers: Pickers;
+  chatMedia: ChatMedia;
   fileActions: FileActions;
 }

@@ -13,6 +13,8 @@ export interface SettingsRowProps {
   icon: Icon;
   label: string;
   hint?: string;
+  /** For an address or a fingerprint. */
+  isHintMono?: boolean;
   /** The current value, muted, on the right. */
   value?: string;
   trailing?: ReactNode;
@@ -31,7 +33,18 @@ function getRole({ isOn, isSelected }: SettingsRowProps): PressableProps["role"]
 }
 
 export function SettingsRow(props: SettingsRowProps): ReactNode {
-  const { icon: RowIcon, label, hint, value, trailing, isDestructive, isSelected, isOn, onPress } = props;
+  const {
+    icon: RowIcon,
+    label,
+    hint,
+    isHintMono,
+    value,
+    trailing,
+    isDestructive,
+    isSelected,
+    isOn,
+    onPress,
+  } = props;
   const styles = useStyles();
   const { colors, tones } = useTheme();
   const role = getRole(props);
@@ -42,7 +55,7 @@ export function SettingsRow(props: SettingsRowProps): ReactNode {
       <View style={styles.text}>
         <Text color={isDestructive ? "danger" : "neutral"}>{label}</Text>
         {hint !== undefined && (
-          <Text variant="secondary" color="muted">
+          <Text variant={isHintMono ? "monoSmall" : "secondary"} color="muted">
             {hint}
           </Text>
         )}

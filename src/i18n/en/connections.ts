@@ -1,14 +1,13 @@
 export const connections = {
-  receivedFiles: "Files",
+  receivedFiles: "Received",
   receivedFilesLabel: "Received files",
-  active: "Connected · {{count}} of {{max}}",
+  active: "Connected · {{sessionCount}} of {{max}}",
   recent: "Recent",
   connected: "Connected",
   notConnected: "Not connected",
   encrypted: "Encrypted",
   disconnect: "Disconnect",
   disconnectDevice: "Disconnect {{name}}",
-  reconnectDevice: "Reconnect to {{name}}",
   unread_one: "{{count}} unread message",
   unread_other: "{{count}} unread messages",
   empty: {
@@ -23,7 +22,7 @@ export const connections = {
   },
   session: {
     segments: { chat: "Chat", files: "Files", call: "Call" },
-    segmentWithCount: "{{segment}} · {{count}}",
+    segmentWithCount: "{{segment}} · {{unreadCount}}",
     openPets: "Show {{name}}’s pet",
     more: "More options",
     saveDevice: "Save to Library",

@@ -1,11 +1,7 @@
 export const settings = {
   editName: "Edit name",
   thisPhone: "This phone",
-  fingerprint: {
-    label: "Fingerprint",
-    title: "Your fingerprint",
-    message: "The other person sees these characters when you connect. If they match, it’s really you.",
-  },
+  fingerprint: "Fingerprint",
   address: { label: "Address", none: "No Wi-Fi" },
   myCode: "Show my code",
   myPet: "My pet",

@@ -1,0 +1,1 @@
+export { BlockedDevicesScreen as default } from "../src/settings/BlockedDevicesScreen";
