@@ -4,13 +4,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Peer } from "../peers/peer";
+import { NoNetworkBanner } from "../sessions/ui/NoNetworkBanner";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { useAction } from "../ui/useAction";
+import { useHasLan } from "../ui/useHasLan";
 import { useIsConnected } from "../ui/usePeer";
 import { useServices } from "../ui/useServices";
 import { useStoreSelector } from "../ui/useStore";
-import { NoWifiBanner, useHasLan } from "./NoWifiBanner";
 
 export function DisconnectedBanner({ peer }: { peer: Peer }): ReactNode {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ export function DisconnectedBanner({ peer }: { peer: Peer }): ReactNode {
       />
     );
   }
-  if (!hasLan) return <NoWifiBanner />;
+  if (!hasLan) return <NoNetworkBanner />;
   const reconnect = (): void => void sessions.connect({ kind: "peer", peerId: peer.id });
   return (
     <Banner

@@ -7,6 +7,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Peer } from "../peers/peer";
+import { EditDeviceSheet } from "../savedDevices/ui/EditDeviceSheet";
 import { Button } from "../ui/Button";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { FingerprintBlock } from "../ui/FingerprintBlock";
@@ -83,6 +84,7 @@ export function SessionMenu({ peer, isOpen, onClose }: SessionMenuProps): ReactN
         />
         <Button label={t("common.done")} variant="neutral" onPress={closeSheet} />
       </Sheet>
+      <EditDeviceSheet peerId={openSheet === "edit" ? peer.id : null} onClose={closeSheet} />
       <ConfirmSheet
         isOpen={openSheet === "block"}
         title={t("connections.session.blockTitle", { name })}

@@ -4,6 +4,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { CallBar } from "../calls/ui/CallBar";
+import { CallSegment } from "../calls/ui/CallSegment";
+import { SaveDeviceBanner } from "../savedDevices/ui/SaveDeviceBanner";
 import { EmptyState } from "../ui/EmptyState";
 import type { SessionSegment } from "../ui/navigation";
 import { PageHeader } from "../ui/PageHeader";
@@ -38,9 +41,13 @@ export function SessionScreen(): ReactNode {
       <SessionHeader peer={peer} />
       <View style={styles.controls}>
         <SegmentBar peerId={peer.id} selectedSegment={segment} onSelect={selectSegment} />
+        <CallBar />
         <DisconnectedBanner peer={peer} />
       </View>
-      <View style={styles.segment}></View>
+      <SaveDeviceBanner peerId={peer.id} />
+      <View style={styles.segment}>
+        {segment === "call" && <CallSegment peerId={peer.id} onSendVoiceNote={() => selectSegment("chat")} />}
+      </View>
     </Screen>
   );
 }

@@ -2,6 +2,8 @@ import { PortalProvider } from "@gorhom/portal";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
+import { CallOverlay } from "../calls/ui/CallOverlay";
+import { ConnectionSheets } from "../sessions/ui/ConnectionSheets";
 import { ToastHost } from "../ui/ToastHost";
 import { useTheme } from "../ui/useTheme";
 
@@ -11,6 +13,8 @@ export function RootLayout(): ReactNode {
     <>
       <PortalProvider>
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+        <CallOverlay />
+        <ConnectionSheets />
       </PortalProvider>
       <ToastHost />
     </>

@@ -15,7 +15,6 @@ export const connections = {
     message: "Connect to a phone on your Wi-Fi to send files, chat and call.",
     action: "Find nearby phones",
   },
-  noWifi: { title: "No Wi-Fi", message: "Join a network or turn on your hotspot to connect." },
   disconnectPrompt: {
     title: "Disconnect {{name}}?",
     message: "The call or transfer in progress will stop. A transfer can resume when you reconnect.",
