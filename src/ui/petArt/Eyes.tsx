@@ -20,7 +20,8 @@ const EYES: Record<EyeShape, ReactNode> = {
   bright: (
     <>
       <Path d="M-4.2 3C-6.4 -8.2 6.4 -8.2 4.2 3Q3.8 4.5 2.6 4.1Q0 3.3 -2.6 4.1Q-3.8 4.5 -4.2 3Z" fill={ink} />
-      <Path d="M0.6 -4.2Q1 -1.6 3.4 -1.2Q1 -0.8 0.6 1.8Q0.2 -0.8 -2.2 -1.2Q0.2 -1.6 0.6 -4.2Z" fill={white} />
+      <Circle cx={1.2} cy={-1.9} r={1.8} fill={white} />
+      <Circle cx={-1.7} cy={1.2} r={0.8} fill={white} />
     </>
   ),
   pleading: (

@@ -30,6 +30,8 @@ interface Proportions {
   eyeScale: number;
 }
 
+const RAISED_WING_TRANSFORM = "translate(20 33) rotate(-95) scale(0.72) translate(-21 -26)";
+
 const SPECIES_PARTS: Record<PetSpecies, SpeciesParts> = {
   cat: catParts,
   dog: dogParts,
@@ -96,7 +98,7 @@ export function PetFigure({
           {species === "bird" && (
             <Mirrored>
               <Path
-                transform={`rotate(${mood === "happy" ? -62 : -8} 21 26)`}
+                transform={mood === "happy" ? RAISED_WING_TRANSFORM : undefined}
                 d="M18 20C30 20 38 34 36 50C26 49 16 38 18 20Z"
                 fill={coat.marking}
               />
@@ -124,7 +126,7 @@ export function PetFigure({
           <Snout mouthShape={mouthShape} />
         </G>
       </G>
-      {isHungry && <EmptyBowl color={appearance.accent} pawColor={coat.base} />}
+      {isHungry && <EmptyBowl pawColor={coat.base} />}
     </>
   );
 }

@@ -12,10 +12,10 @@ const STRAP_COLOR = "#4f43b8";
 
 /** Back to front. Each body ends behind the strap. */
 const GROUP = [
-  { species: "rabbit", mood: "calm", lifeStage: "young", seed: "00050000", x: 58, scale: 0.82 },
-  { species: "dog", mood: "happy", lifeStage: "adult", seed: "00020101", x: 176, scale: 0.98 },
-  { species: "cat", mood: "calm", lifeStage: "adult", seed: "00000000", x: 110, scale: 0.94 },
-  { species: "bird", mood: "happy", lifeStage: "baby", seed: "00020200", x: 228, scale: 0.72 },
+  { species: "dog", mood: "happy", lifeStage: "adult", seed: "00020101", x: 178, scale: 1.14 },
+  { species: "cat", mood: "calm", lifeStage: "adult", seed: "00000000", x: 102, scale: 1.1 },
+  { species: "rabbit", mood: "calm", lifeStage: "young", seed: "00050000", x: 47, scale: 0.86 },
+  { species: "bird", mood: "happy", lifeStage: "baby", seed: "00020200", x: 230, scale: 0.84 },
 ] as const;
 
 /** The four pets behind a lanyard strap, under a Wi-Fi signal. The height is 0.61 × `width`. */
@@ -24,12 +24,11 @@ export function PetGroupIllustration({ width = 240 }: { width?: number }): React
   const height = (width * VIEW_BOX.height) / VIEW_BOX.width;
   return (
     <Svg aria-hidden width={width} height={height} viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}>
-      <Path d="M4 160V140A136 136 0 0 1 276 140V160Z" fill={accent.fill} />
-      <Path d="M18 160V140A122 122 0 0 1 262 140V160Z" fill={accent.solid} />
-      <Line d="M122 41Q140 26 158 41M129.5 49.5Q140 41 150.5 49.5" color={ART_COLORS.white} width={4.5} />
-      <Circle cx={140} cy={57} r={3.4} fill={ART_COLORS.white} />
+      <Path d="M8 160V132A132 132 0 0 1 272 132V160Z" fill={accent.solid} />
+      <Line d="M123 26Q140 12 157 26M130 34Q140 26 150 34" color={ART_COLORS.white} width={4.5} />
+      <Circle cx={140} cy={41.5} r={3.3} fill={ART_COLORS.white} />
       {GROUP.map(({ seed, x, scale, ...figure }) => (
-        <G key={figure.species} transform={`translate(${x} ${STRAP_Y}) scale(${scale}) translate(-50 -96)`}>
+        <G key={figure.species} transform={`translate(${x} ${STRAP_Y}) scale(${scale}) translate(-50 -95)`}>
           <PetFigure {...figure} appearance={getPetAppearance(seed)} />
         </G>
       ))}

@@ -78,16 +78,16 @@ export function ElderBrows({ isWorried }: { isWorried: boolean }): ReactNode {
 }
 
 /** In the coordinates of the whole portrait. */
-export function EmptyBowl({ color, pawColor }: { color: string; pawColor: string }): ReactNode {
+export function EmptyBowl({ pawColor }: { pawColor: string }): ReactNode {
   return (
-    <G transform="translate(50 87)">
-      <Path d="M-19 0H19L23 14H-23Z" fill={white} />
-      <Path d="M-21 7Q0 12 21 7L23 14H-23Z" fill={color} />
-      <Ellipse rx={19} ry={3.8} fill="#c9c6e0" stroke={white} strokeWidth={1.8} />
+    <G transform="translate(50 86)">
+      <Path d="M-17 0H17C17 8 11 13 0 13C-11 13 -17 8 -17 0Z" fill="#ff6f61" />
+      <Ellipse rx={16.2} ry={4.2} fill="#cbc6e2" stroke="#ff9d8f" strokeWidth={1.8} />
+      <Ellipse cy={1.1} rx={12} ry={2.2} fill={white} />
       <Mirrored>
         <Ellipse
-          cx={20}
-          cy={0}
+          cx={17}
+          cy={4}
           rx={5}
           ry={4.4}
           fill={pawColor}
@@ -106,7 +106,7 @@ export function MoodSymbol({ mood, color }: { mood: PetMood; color: string }): R
     case "happy":
       return (
         <>
-          <Heart transform="translate(90 35) rotate(16) scale(0.85)" color={white} />
+          <Heart transform="translate(89.5 36) rotate(16) scale(0.75)" color={white} />
           <Heart transform="translate(10.5 40) rotate(-18) scale(0.6)" color={white} />
         </>
       );

@@ -32,7 +32,7 @@ export const birdParts: SpeciesParts = {
   Head: ({ coat, marking, earScale, earDroop }) => (
     <>
       <Path
-        transform={getEarTransform(0, -23, earScale, earDroop * 40)}
+        transform={getEarTransform(0, -23, earScale, earDroop * 26)}
         d="M-3 -21C-10 -24 -15 -30 -12.5 -33.5C-10 -36 -6 -33 -3.5 -29C-5 -36 -3 -42 1 -42C5.5 -42 6 -35 4 -29C7 -33 11.5 -35 13.5 -32C15 -28 9 -23 3 -21Z"
         fill={coat.marking}
       />
