@@ -5,6 +5,10 @@ export interface FakeCallTones extends CallTones {
 }
 
 export function createFakeCallTones(): FakeCallTones {
-  const tones: FakeCallTones = { tone: null, setTone: (tone) => (tones.tone = tone) };
+  const tones: FakeCallTones = {
+    tone: null,
+    setTone: (tone) => (tones.tone = tone),
+    release: () => (tones.tone = null),
+  };
   return tones;
 }

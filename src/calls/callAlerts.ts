@@ -79,7 +79,9 @@ export function createCallAlerts({ platform, peers }: ServiceContext): CallAlert
       if (call.state === "connecting") systemCalls.reportAnswered(call.id);
       if (call.state === "active") systemCalls.reportConnected(call.id);
       if (isMissedIncomingCall(call)) notifyMissedCall(call);
-      if (call.endReason !== null) systemCalls.endCall(call.id, END_CAUSES[call.endReason]);
+      if (call.endReason === null) return;
+      systemCalls.endCall(call.id, END_CAUSES[call.endReason]);
+      callTones.release();
     },
   };
 }
