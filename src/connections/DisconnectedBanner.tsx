@@ -2,23 +2,24 @@ import { PlugsIcon } from "phosphor-react-native/src/icons/Plugs";
 import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import type { Peer } from "../peers/peer";
 import { NoNetworkBanner } from "../sessions/ui/NoNetworkBanner";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
+import { SPACING } from "../ui/theme";
 import { useAction } from "../ui/useAction";
-import { useHasLan } from "../ui/useHasLan";
 import { useIsConnected } from "../ui/usePeer";
 import { useServices } from "../ui/useServices";
 import { useStoreSelector } from "../ui/useStore";
 
 export function DisconnectedBanner({ peer }: { peer: Peer }): ReactNode {
   const { t } = useTranslation();
-  const { peers, sessions } = useServices();
+  const { peers, platform, sessions } = useServices();
   const runAction = useAction();
   const isConnected = useIsConnected(peer.id);
-  const hasLan = useHasLan();
+  const hasLan = useStoreSelector(platform.lanMonitor, (lanInterfaces) => lanInterfaces.length > 0);
   const isBlocked = useStoreSelector(peers.blockedDevices, () => peers.isBlocked(peer.fingerprint));
 
   if (isConnected) return null;
@@ -26,6 +27,7 @@ export function DisconnectedBanner({ peer }: { peer: Peer }): ReactNode {
     const unblock = (): void => void runAction(() => peers.unblockDevice(peer.fingerprint));
     return (
       <Banner
+        style={styles.banner}
         tone="danger"
         icon={ProhibitIcon}
         title={t("connections.session.blocked")}
@@ -39,6 +41,7 @@ export function DisconnectedBanner({ peer }: { peer: Peer }): ReactNode {
   const reconnect = (): void => void sessions.connect({ kind: "peer", peerId: peer.id });
   return (
     <Banner
+      style={styles.banner}
       tone="neutral"
       icon={PlugsIcon}
       title={t("connections.notConnected")}
@@ -46,3 +49,5 @@ export function DisconnectedBanner({ peer }: { peer: Peer }): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm } });

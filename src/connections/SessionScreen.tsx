@@ -42,8 +42,8 @@ export function SessionScreen(): ReactNode {
       <View style={styles.controls}>
         <SegmentBar peerId={peer.id} selectedSegment={segment} onSelect={selectSegment} />
         <CallBar />
-        <DisconnectedBanner peer={peer} />
       </View>
+      <DisconnectedBanner peer={peer} />
       <SaveDeviceBanner peerId={peer.id} />
       <View style={styles.segment}>
         {segment === "call" && <CallSegment peerId={peer.id} onSendVoiceNote={() => selectSegment("chat")} />}
