@@ -11,8 +11,8 @@ const INTERRUPTION_REASONS: readonly CloseReason[] = ["suspended", "connectionLo
 export interface BackgroundService {
   /** The peers whose sessions ended in the background without either user asking for it. */
   readonly interruptedPeerIds: ReadableStore<readonly string[]>;
-  /** Dials each interrupted peer and resumes its transfers. A peer stays listed until it is connected. */
-  reconnectAndResume(): Promise<void>;
+  /** Dials each peer and resumes its interrupted transfers. A peer stays listed until it is connected. */
+  reconnectAndResume(peerIds: readonly string[]): Promise<void>;
   dismissInterruptions(): void;
   /** Call it after `sessions.start`. */
   start(): void;
@@ -57,8 +57,8 @@ export function createBackgroundService(context: BackgroundContext): BackgroundS
 
   return {
     interruptedPeerIds,
-    async reconnectAndResume() {
-      await Promise.all(interruptedPeerIds.get().map(reconnectPeer));
+    async reconnectAndResume(peerIds) {
+      await Promise.all(peerIds.map(reconnectPeer));
     },
     dismissInterruptions: () => interruptedPeerIds.set([]),
     start() {

@@ -51,11 +51,13 @@ export function createInvitationService(
     });
   }
 
+  function dismissInvitation(peerId: string): void {
+    alertTimesByPeerId.delete(peerId);
+    notifications.dismiss({ kind: "invitation", peerId });
+  }
+
   function dismissInvitations(isObsolete: (peerId: string) => boolean): void {
-    for (const peerId of [...alertTimesByPeerId.keys()].filter(isObsolete)) {
-      alertTimesByPeerId.delete(peerId);
-      notifications.dismiss({ kind: "invitation", peerId });
-    }
+    [...alertTimesByPeerId.keys()].filter(isObsolete).forEach(dismissInvitation);
   }
 
   const dismissRevokedInvitations = (): void =>
@@ -66,7 +68,7 @@ export function createInvitationService(
     channel.onInvitation(showInvitation),
     setting.notificationStatus.subscribe(() => tokens.synchronizeTokens()),
     appState.subscribe((state) => state === "foreground" && dismissInvitations(hasPendingRequest)),
-    sessions.onSessionOpened((session) => dismissInvitations((peerId) => peerId === session.peerId)),
+    sessions.onSessionOpened((session) => dismissInvitation(session.peerId)),
     peers.all.subscribe(dismissRevokedInvitations),
     peers.blockedDevices.subscribe(dismissRevokedInvitations),
   ];

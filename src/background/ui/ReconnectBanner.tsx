@@ -1,38 +1,40 @@
+import { useSegments } from "expo-router";
 import { PlugsIcon } from "phosphor-react-native/src/icons/Plugs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Animated, { FadeInUp } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Animated, { FadeInDown } from "react-native-reanimated";
 
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from "../../ui/theme";
-import { useAction } from "../../ui/useAction";
+import { useHasLan } from "../../ui/useHasLan";
 import { usePeer } from "../../ui/usePeer";
 import { useServices } from "../../ui/useServices";
-import { useStore, useStoreSelector } from "../../ui/useStore";
+import { useStore } from "../../ui/useStore";
+import { useTabBarLayout } from "../../ui/useTabBarLayout";
+import { ReconnectButton } from "./ReconnectButton";
+import { useHasInterruptedTransfers } from "./useHasInterruptedTransfers";
 
+/** Floats above the tab bar. The Session screen has its own banner with the same button. */
 export function ReconnectBanner(): ReactNode {
   const { t } = useTranslation();
-  const { background, transfers, platform } = useServices();
-  const runAction = useAction();
-  const insets = useSafeAreaInsets();
+  const { background } = useServices();
+  const { reservedHeight } = useTabBarLayout();
+  const isTabVisible = useSegments()[0] === "(tabs)";
+  const hasLan = useHasLan();
   const peerIds = useStore(background.interruptedPeerIds);
   const firstPeer = usePeer(peerIds[0] ?? "");
-  const hasNetwork = useStoreSelector(platform.lanMonitor, (lanInterfaces) => lanInterfaces.length > 0);
-  const hasTransfers = useStoreSelector(transfers.activity, () =>
-    peerIds.some((peerId) => transfers.getPeerActivity(peerId).get().interruptedCount > 0),
-  );
-  if (!firstPeer || !hasNetwork) return null;
+  const hasTransfers = useHasInterruptedTransfers(peerIds);
+  if (!firstPeer || !hasLan || !isTabVisible) return null;
 
   const title =
     peerIds.length === 1
       ? t("background.reconnect.title", { name: firstPeer.displayName })
       : t("background.reconnect.titleWithCount", { count: peerIds.length });
   return (
-    <View style={[styles.host, { top: insets.top + SPACING.sm }]}>
-      <Animated.View entering={FadeInUp} style={styles.card}>
+    <View style={[styles.host, { bottom: reservedHeight }]}>
+      <Animated.View entering={FadeInDown} style={styles.card}>
         <Banner
           tone="accent"
           icon={PlugsIcon}
@@ -48,11 +50,7 @@ export function ReconnectBanner(): ReactNode {
                 size="small"
                 onPress={background.dismissInterruptions}
               />
-              <Button
-                label={t(hasTransfers ? "background.reconnect.resume" : "common.reconnect")}
-                size="small"
-                onPress={() => void runAction(background.reconnectAndResume)}
-              />
+              <ReconnectButton peerIds={peerIds} />
             </>
           }
         />

@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../../ui/Button";
+import { useAction } from "../../ui/useAction";
+import { useServices } from "../../ui/useServices";
+import { useHasInterruptedTransfers } from "./useHasInterruptedTransfers";
+
+export function ReconnectButton({ peerIds }: { peerIds: readonly string[] }): ReactNode {
+  const { t } = useTranslation();
+  const { background } = useServices();
+  const runAction = useAction();
+  const hasTransfers = useHasInterruptedTransfers(peerIds);
+  return (
+    <Button
+      label={t(hasTransfers ? "background.reconnect.resume" : "common.reconnect")}
+      size="small"
+      onPress={() => void runAction(() => background.reconnectAndResume(peerIds))}
+    />
+  );
+}
