@@ -1,4 +1,4 @@
-import { AndroidConfig, withAndroidManifest, withInfoPlist, type ConfigPlugin } from "expo/config-plugins.js";
+import { AndroidConfig, withAndroidManifest, withInfoPlist, type ConfigPlugin } from "expo/config-plugins";
 
 const CONNECTION_SERVICE = "io.wazo.callkeep.VoiceConnectionService";
 const MEDIA_PROJECTION_SERVICE = "com.oney.WebRTCModule.MediaProjectionService";

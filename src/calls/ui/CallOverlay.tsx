@@ -42,7 +42,7 @@ function useFinishedCallToast(visiblePeerId: string | undefined): void {
       showToast({ message: t(`calls.outcome.${outcome}.title`), action });
     } else if (isMissedIncomingCall(call)) {
       showToast({
-        message: t("calls.missedFrom", { name: peers.getPeer(call.peerId)?.displayName }),
+        message: t("calls.missedFrom", { name: peers.getPeer(call.peerId)?.displayName ?? "" }),
         action,
       });
     }
