@@ -1,5 +1,7 @@
 import { getErrorMessage } from "../common/logger";
 import { createStore, type ReadableStore } from "../common/store";
+import { i18n } from "../i18n/i18n";
+import { resolveLocale } from "../i18n/resolveLocale";
 import type { Platform } from "../platform/platform";
 import { eraseStorage } from "../storage/openStorage";
 import { StartupError, type StartupFailure } from "../storage/startupError";
@@ -14,7 +16,7 @@ export type StartupState =
 export interface Startup {
   state: ReadableStore<StartupState>;
   retry(): Promise<void>;
-  /** Deletes the keys and the database, then starts afresh. Call it only after the user has confirmed. */
+  /** Deletes the keys and all data, then starts afresh. Call it only after the user has confirmed. */
   eraseAndRetry(): Promise<void>;
 }
 
@@ -41,6 +43,11 @@ export function createStartup(platform: Platform): Startup {
       });
     }
   }
+
+  // Android changes the language without restarting the app.
+  const applyLocale = (): void => void i18n.changeLanguage(resolveLocale(platform.systemInfo.getLocales()));
+  applyLocale();
+  platform.appState.subscribe(applyLocale);
 
   void loadServices(false);
   return { state, retry: () => loadServices(false), eraseAndRetry: () => loadServices(true) };

@@ -85,8 +85,15 @@ export async function openStorage(platform: StoragePlatform): Promise<OpenedStor
   }
 }
 
-/** Deletes the database and the keys. Call it only after the user has confirmed. */
-export async function eraseStorage({ databaseFile, secureStore }: StoragePlatform): Promise<void> {
+/** Deletes the database, the files and the keys. Call it only after the user has confirmed. */
+export async function eraseStorage({
+  databaseFile,
+  fileSystem,
+  secureStore,
+}: ServicePlatform): Promise<void> {
   await databaseFile.delete();
+  for (const directory of [fileSystem.dataDirectory, fileSystem.outputDirectory]) {
+    for (const { uri } of fileSystem.listDirectory(directory)) fileSystem.delete(uri);
+  }
   await secureStore.delete(DEVICE_SECRETS_KEY);
 }
