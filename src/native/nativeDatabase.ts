@@ -10,7 +10,8 @@ export function createNativeDatabaseFile(fileSystem: FileSystem): DatabaseFile {
   const directory = decodeURIComponent(new URL(fileSystem.dataDirectory).pathname);
   return {
     async open() {
-      const database = await openDatabaseAsync(DATABASE_NAME, {}, directory);
+      // A shared connection could still be inside a transaction, and registers itself with the developer tools.
+      const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }, directory);
       return {
         execute: (sql) => database.execSync(sql),
         run: (sql, parameters = []) => void database.runSync(sql, [...parameters]),

@@ -1,6 +1,6 @@
 import { bytesToHex } from "@noble/hashes/utils.js";
 
-import type { FileHandle, FileSystem, FileUri } from "../../../src/platform/fileSystem";
+import type { DirectoryEntry, FileHandle, FileSystem, FileUri } from "../../../src/platform/fileSystem";
 
 interface MemoryFile {
   blob: Blob;
@@ -41,6 +41,17 @@ function createDirectory(uri: FileUri): void {
     if ((entries.get(directory) ?? DIRECTORY) !== DIRECTORY) throw new Error(`uri ${directory} is a file`);
     entries.set(directory, DIRECTORY);
   }
+}
+
+function listDirectory(directory: FileUri): DirectoryEntry[] {
+  if (entries.get(directory) !== DIRECTORY) throw new Error(`uri ${directory} is not a directory`);
+  return [...entries]
+    .filter(([uri]) => getParentUri(uri) === directory)
+    .map(([uri, entry]) => ({
+      uri,
+      name: decodeURIComponent(uri.slice(directory.length + 1)),
+      isDirectory: entry === DIRECTORY,
+    }));
 }
 
 function addFile(uri: FileUri, blob: Blob): void {
@@ -93,14 +104,7 @@ export function createMemoryFileSystem(address: string): MemoryFileSystem {
         ? { sizeBytes: entry.blob.size, modifiedAt: entry.modifiedAt }
         : null;
     },
-    listDirectory: (directory) =>
-      [...entries]
-        .filter(([uri]) => getParentUri(uri) === directory)
-        .map(([uri, entry]) => ({
-          uri,
-          name: decodeURIComponent(uri.slice(directory.length + 1)),
-          isDirectory: entry === DIRECTORY,
-        })),
+    listDirectory,
     createDirectory,
     createFile: (uri) => addFile(uri, new Blob()),
     openFile,
