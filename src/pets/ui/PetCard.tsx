@@ -1,14 +1,17 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { getDefaultSpecies, type Pet } from "../../protocol/petFrames";
-import { getAvatarColor } from "../../ui/Avatar";
+import { getPetAppearance } from "../../ui/petArt/petAppearance";
 import { PetPortrait } from "../../ui/petArt/PetPortrait";
 import { Text } from "../../ui/Text";
 import { RADII, SPACING } from "../../ui/theme";
 import { createThemedStyles } from "../../ui/useTheme";
 import { AnimatedPet } from "./AnimatedPet";
+
+/** At a font scale of 1. With larger text, two cards wrap onto separate rows. */
+const MIN_CARD_WIDTH = 128;
 
 interface PetCardProps {
   title: string;
@@ -24,10 +27,13 @@ interface PetCardProps {
 export function PetCard({ title, pet, fingerprint, portraitSize, mealCount = 0 }: PetCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { background, accent } = getPetAppearance(fingerprint);
   return (
-    <View role="group" aria-label={title} style={styles.card}>
-      <View style={[styles.picture, { backgroundColor: getAvatarColor(fingerprint) }]}>
+    <View role="group" aria-label={title} style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}>
+      <View style={[styles.picture, { backgroundColor: background }]}>
         <View style={styles.strapSlot} />
+        <View style={[styles.strap, { backgroundColor: accent }]} />
         {pet ? (
           <AnimatedPet
             key={mealCount}
@@ -83,9 +89,16 @@ function PetFields({ pet }: { pet: Pet }): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flex: 1, borderRadius: RADII.card, backgroundColor: colors.raised, overflow: "hidden" },
+  card: {
+    flexGrow: 1,
+    flexShrink: 1,
+    borderRadius: RADII.card,
+    backgroundColor: colors.raised,
+    overflow: "hidden",
+  },
   picture: { alignItems: "center", paddingTop: SPACING.md, overflow: "hidden" },
-  strapSlot: { width: 32, height: 8, borderRadius: RADII.pill, backgroundColor: colors.surface },
+  strapSlot: { width: 32, height: 6, borderRadius: RADII.pill, backgroundColor: colors.surface },
+  strap: { position: "absolute", top: 0, alignSelf: "center", width: 18, height: 16 },
   details: {
     flexGrow: 1,
     gap: SPACING.xs,

@@ -137,7 +137,7 @@ function OptionGroup({ role, title, hint, children }: OptionGroupProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: "row", gap: SPACING.md },
+  cards: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
   group: { gap: SPACING.sm },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
 });

@@ -30,7 +30,7 @@ interface Proportions {
   eyeScale: number;
 }
 
-const RAISED_WING_TRANSFORM = "translate(20 33) rotate(-95) scale(0.72) translate(-21 -26)";
+const RAISED_WING_TRANSFORM = "translate(21 34) rotate(-66) scale(0.78) translate(-21 -26)";
 
 const SPECIES_PARTS: Record<PetSpecies, SpeciesParts> = {
   cat: catParts,

@@ -48,7 +48,7 @@ export const birdParts: SpeciesParts = {
       )}
       {marking === "patch" && (
         <Mirrored>
-          <Ellipse cx={13} cy={1.5} rx={10} ry={10.5} fill={coat.highlight} />
+          <Path d="M0 6C10 9 20 3 29 3C30 18 17 26 0 26H-1V6Z" fill={coat.highlight} />
         </Mirrored>
       )}
       {marking === "blaze" && (

@@ -43,7 +43,6 @@ export const rabbitParts: SpeciesParts = {
         />
       )}
       <Mouth shape={mouthShape} y={9.5} />
-      {mouthShape === "open" && <Path d="M-2.4 14.6L0 13.4L2.4 14.6V16.4H-2.4Z" fill={ART_COLORS.white} />}
       <Ellipse cy={7.8} rx={3.1} ry={2.3} fill={ART_COLORS.tongue} />
     </>
   ),
