@@ -1,0 +1,93 @@
+import type { Page } from "playwright-core";
+import { test } from "vitest";
+
+import { sessions as sessionTexts } from "../../src/i18n/en/sessions";
+import {
+  addKnownDevice,
+  addNearbyDevices,
+  clickSheetButton,
+  getDeviceRow,
+  replaceStoredFingerprint,
+  requestFromDevice,
+  waitForSheetText,
+} from "../browser/nearbyDevices";
+import { clickButton, openPhone } from "../browser/previewBrowser";
+import { captureScreen } from "./captureScreen";
+
+const FAILURES = Object.entries(sessionTexts.failure)
+  .filter(([, text]) => typeof text === "object")
+  .map(([failure]) => failure);
+
+async function captureSheet(page: Page, name: string, buttonName: string) {
+  await page.getByRole("dialog").getByRole("button", { name: buttonName, disabled: false }).waitFor();
+  await captureScreen(page, name);
+}
+
+test("the request sheets", async () => {
+  const page = await openPhone();
+  await addKnownDevice(page, "Work phone", { isSaved: true });
+  await replaceStoredFingerprint(page, await addKnownDevice(page, "Studio laptop"));
+  await addNearbyDevices(page, ["Kitchen tablet", "WORK PHONE", "Meeting room whiteboard tablet"]);
+
+  for (const name of ["Kitchen tablet", "Work phone", "WORK PHONE"]) await requestFromDevice(page, name);
+  for (const state of ["first-time", "saved", "known-name"]) {
+    await captureSheet(page, `request-${state}`, "Decline");
+    await clickSheetButton(page, "Decline");
+  }
+
+  await requestFromDevice(page, "Studio laptop");
+  await captureSheet(page, "request-fingerprint-changed", "Block");
+  await clickSheetButton(page, "Not now");
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await requestFromDevice(page, "Meeting room whiteboard tablet");
+  await captureSheet(page, "request-small", "Decline");
+});
+
+test("the waiting sheets", async () => {
+  const page = await openPhone();
+  await addNearbyDevices(page, ["Kitchen tablet"]);
+  await replaceStoredFingerprint(page, await addKnownDevice(page, "Studio laptop"));
+  const peerId = await addKnownDevice(page, "Work phone", { isSaved: true });
+
+  await getDeviceRow(page, "Kitchen tablet").click();
+  await captureSheet(page, "attempt-waiting", "Cancel");
+  await page.setViewportSize({ width: 320, height: 568 });
+  await captureScreen(page, "attempt-waiting-small");
+  await page.setViewportSize({ width: 390, height: 844 });
+  await clickSheetButton(page, "Cancel");
+
+  await getDeviceRow(page, "Studio laptop").click();
+  await captureSheet(page, "attempt-fingerprint-changed", "Block");
+  await clickSheetButton(page, "Not now");
+
+  await page.evaluate(async (id) => {
+    await preview.devices["Work phone"].sessions.stop();
+    void preview.phone.sessions.connect({ kind: "peer", peerId: id });
+  }, peerId);
+  await waitForSheetText(page, "No answer yet");
+  await captureSheet(page, "attempt-redialing", "Cancel");
+  await clickSheetButton(page, "Still no answer?");
+  await captureScreen(page, "attempt-redialing-help");
+  await clickSheetButton(page, "Cancel");
+
+  await clickButton(page, "Connect by IP");
+  await page.getByLabel("IP address").fill("192.168.1.20");
+  await clickSheetButton(page, "Connect");
+  await captureSheet(page, "attempt-dialing", "Cancel");
+});
+
+test("the failure sheets", async () => {
+  const page = await openPhone();
+  const peerId = await addKnownDevice(page, "Kitchen tablet");
+
+  for (const failure of FAILURES) {
+    await page.evaluate((attempt) => preview.phone.sessions.attempts.set([attempt]), {
+      id: failure,
+      target: { kind: "peer", peerId },
+      device: null,
+      state: { status: "failed", failure },
+    });
+    await captureScreen(page, `attempt-failed-${failure}`);
+  }
+});
