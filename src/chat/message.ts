@@ -39,3 +39,8 @@ export const FAILURE_BY_STOP_REASON: Record<StopReason, MessageFailure> = {
   cancelledLocally: "refused",
   cancelledByPeer: "refused",
 };
+
+/** The sender has the ciphertext from the start, and the receiver once it is delivered. */
+export function isAttachmentStored({ direction, status }: Message): boolean {
+  return direction === "out" || status === "delivered";
+}

@@ -14,10 +14,11 @@ import type { MediaPicker, PickedMedia } from "../platform/chatMedia";
 /** Below 1, Android re-encodes a HEIC photo as JPEG instead of copying it. */
 const JPEG_QUALITY = 0.85;
 
-function toPickedMedia({ type, uri, width, height, duration }: ImagePickerAsset): PickedMedia {
+function toPickedMedia({ type, uri, fileName, width, height, duration }: ImagePickerAsset): PickedMedia {
   return {
     kind: type === "video" ? "video" : "photo",
     uri,
+    name: `${Paths.parse(fileName ?? uri).name}${Paths.extname(uri)}`,
     // Android reports the source's mimeType even after re-encoding, so only the extension is reliable.
     mimeType: mime.getType(uri) ?? "application/octet-stream",
     width: Math.max(0, Math.round(width)),

@@ -4,6 +4,8 @@ import type { FileUri } from "./fileSystem";
 export interface PickedMedia {
   kind: "photo" | "video";
   uri: FileUri;
+  /** Used only if it is sent as a file. */
+  name: string;
   mimeType: string;
   /** In pixels as displayed, or 0 if unknown. */
   width: number;

@@ -45,7 +45,8 @@ async function measureVideo(blob: Blob): Promise<Pick<PickedMedia, "width" | "he
 }
 
 export async function importMedia(fileSystem: MemoryFileSystem, blob: Blob): Promise<PickedMedia> {
-  const file = { uri: fileSystem.importBlob("media", blob), mimeType: blob.type };
+  const name = blob instanceof File ? blob.name : "capture";
+  const file = { uri: fileSystem.importBlob(name, blob), name, mimeType: blob.type };
   if (blob.type.startsWith("video/")) return { ...file, kind: "video", ...(await measureVideo(blob)) };
   const { width, height } = await createImageBitmap(blob).catch(() => ({ width: 0, height: 0 }));
   return { ...file, kind: "photo", width, height, durationMs: 0 };

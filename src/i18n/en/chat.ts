@@ -41,7 +41,6 @@ export const chat = {
   },
   composer: {
     label: "Message",
-    placeholder: "Message {{name}}",
     send: "Send",
     attach: "Attach",
     counter: "{{length}} / {{limit}}",
@@ -68,7 +67,6 @@ export const chat = {
     sendAsFile_other: "Send as {{count}} files",
   },
   media: {
-    playVideo: "Play video",
     fullScreen: "Full screen",
     cannotOpen: "Can’t be opened",
     progress: "{{transferred}} of {{total}}",

@@ -1,0 +1,139 @@
+import { Portal } from "@gorhom/portal";
+import { StatusBar } from "expo-status-bar";
+import { VideoView } from "expo-video";
+import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
+import { ExportIcon } from "phosphor-react-native/src/icons/Export";
+import { XIcon } from "phosphor-react-native/src/icons/X";
+import { useEffect, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { formatDay, formatTime } from "../../i18n/format";
+import type { FileUri } from "../../platform/fileSystem";
+import { Button } from "../../ui/Button";
+import { IconButton } from "../../ui/IconButton";
+import { PermissionPromptSheet } from "../../ui/PermissionPromptSheet";
+import { Text } from "../../ui/Text";
+import { SPACING, THEMES } from "../../ui/theme";
+import { showToast } from "../../ui/toastStore";
+import { useAction } from "../../ui/useAction";
+import { useBackButton } from "../../ui/useBackButton";
+import { useServices } from "../../ui/useServices";
+import { ThemeContext } from "../../ui/useTheme";
+import { useMutableVideoPlayer } from "./InlineVideo";
+import { MEDIA_COLORS } from "./mediaColors";
+import { useChatContext, type LightboxItem } from "./useChatContext";
+import { ZoomablePhoto } from "./ZoomablePhoto";
+
+interface LightboxProps {
+  item: LightboxItem;
+  onClose(): void;
+}
+
+export function Lightbox({ item: { message, uri }, onClose }: LightboxProps): ReactNode {
+  const { t } = useTranslation();
+  const { fileActions, gallery } = useServices().platform;
+  const { peer, isCallActive } = useChatContext();
+  const runAction = useAction();
+  const insets = useSafeAreaInsets();
+  const [isGalleryDenied, setIsGalleryDenied] = useState(false);
+  const [openedAt] = useState(Date.now);
+  const backdropOpacity = useSharedValue(1);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: backdropOpacity.get() }));
+  useBackButton(true, onClose);
+
+  async function saveToGallery(): Promise<void> {
+    if (!(await gallery.requestPermission())) return setIsGalleryDenied(true);
+    await gallery.addFile(uri);
+    showToast({ message: t("chat.media.saved"), tone: "success" });
+  }
+
+  const { content, direction } = message;
+  const createdAt = message.createdAt ?? openedAt;
+  return (
+    <>
+      <Portal>
+        <ThemeContext value={THEMES.dark}>
+          <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={styles.lightbox}>
+            <StatusBar style="light" />
+            <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]} />
+            {content.kind === "photo" && (
+              <ZoomablePhoto uri={uri} size={content} backdropOpacity={backdropOpacity} onClose={onClose} />
+            )}
+            <Animated.View style={[styles.bar, { paddingTop: insets.top + SPACING.sm }, fadeStyle]}>
+              <IconButton icon={XIcon} label={t("common.close")} onPress={onClose} />
+              <View style={styles.title}>
+                <Text variant="row" numberOfLines={1}>
+                  {direction === "out" ? t("chat.media.sender") : peer.displayName}
+                </Text>
+                <Text variant="caption" numberOfLines={1}>
+                  {t("chat.media.sentAt", {
+                    day: formatDay(createdAt, openedAt),
+                    time: formatTime(createdAt),
+                  })}
+                </Text>
+              </View>
+            </Animated.View>
+            {content.kind === "video" && <FullScreenVideo uri={uri} isMuted={isCallActive} />}
+            <Animated.View
+              style={[styles.bar, styles.actions, { paddingBottom: insets.bottom + SPACING.md }, fadeStyle]}
+            >
+              <Button
+                label={t("common.share")}
+                icon={ExportIcon}
+                variant="neutral"
+                size="medium"
+                onPress={() => void runAction(() => fileActions.share(uri))}
+              />
+              <Button
+                label={t("common.save")}
+                icon={DownloadSimpleIcon}
+                variant="neutral"
+                size="medium"
+                onPress={() => void runAction(saveToGallery)}
+              />
+            </Animated.View>
+          </View>
+        </ThemeContext>
+      </Portal>
+      <PermissionPromptSheet
+        permission={isGalleryDenied ? "photos" : null}
+        onClose={() => setIsGalleryDenied(false)}
+      />
+    </>
+  );
+}
+
+function FullScreenVideo({ uri, isMuted }: { uri: FileUri; isMuted: boolean }): ReactNode {
+  const player = useMutableVideoPlayer(uri, isMuted);
+  useEffect(() => player.play(), [player]);
+  return (
+    <View style={styles.videoFrame}>
+      <VideoView
+        player={player}
+        contentFit="contain"
+        fullscreenOptions={{ enable: false }}
+        style={styles.video}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lightbox: { position: "absolute", inset: 0, justifyContent: "space-between", overflow: "hidden" },
+  backdrop: { backgroundColor: MEDIA_COLORS.backdrop },
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    backgroundColor: MEDIA_COLORS.scrim,
+  },
+  title: { flex: 1 },
+  actions: { justifyContent: "center", flexWrap: "wrap" },
+  videoFrame: { flex: 1 },
+  video: { width: "100%", height: "100%" },
+});

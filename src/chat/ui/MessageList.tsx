@@ -1,0 +1,129 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import { ArrowDownIcon } from "phosphor-react-native/src/icons/ArrowDown";
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { Avatar } from "../../ui/Avatar";
+import { Button } from "../../ui/Button";
+import { EmptyState } from "../../ui/EmptyState";
+import { SPACING } from "../../ui/theme";
+import { useIsConnected } from "../../ui/usePeer";
+import { useStore } from "../../ui/useStore";
+import type { Message } from "../chatTypes";
+import { groupMessages, type GroupedMessage } from "../messageGroups";
+import { MessageRow } from "./MessageRow";
+import { useChatContext } from "./useChatContext";
+
+/** As a fraction of the list's height. Within it, the list follows new messages. */
+const BOTTOM_THRESHOLD = 0.25;
+
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: BOTTOM_THRESHOLD,
+  animateAutoScrollToBottom: false,
+};
+
+const getKey = ({ message }: GroupedMessage): string => message.key;
+const getItemType = ({ message }: GroupedMessage): string => message.content.kind;
+const renderItem = ({ item }: ListRenderItemInfo<GroupedMessage>): ReactElement => <MessageRow {...item} />;
+
+export function MessageList(): ReactNode {
+  const messages = useStore(useChatContext().conversation.messages);
+  return messages.length === 0 ? <EmptyConversation /> : <ScrollingMessages messages={messages} />;
+}
+
+function EmptyConversation(): ReactNode {
+  const { t } = useTranslation();
+  const { peer } = useChatContext();
+  const isConnected = useIsConnected(peer.id);
+  return (
+    <ScrollView contentContainerStyle={styles.emptyContent} keyboardDismissMode="on-drag">
+      <EmptyState
+        illustration={<Avatar fingerprint={peer.fingerprint} size={88} />}
+        title={t("chat.list.emptyTitle")}
+        message={t(isConnected ? "chat.list.emptyMessage" : "chat.list.emptyOfflineMessage", {
+          name: peer.displayName,
+        })}
+      />
+    </ScrollView>
+  );
+}
+
+function ScrollingMessages({ messages }: { messages: readonly Message[] }): ReactNode {
+  const { t } = useTranslation();
+  const { conversation } = useChatContext();
+  const isMotionReduced = useReducedMotion();
+  const listRef = useRef<FlashListRef<GroupedMessage>>(null);
+  const rows = useMemo(() => groupMessages(messages), [messages]);
+  const newestMessage = messages.at(-1);
+  const newestSortOrder = newestMessage?.sortOrder ?? 0;
+
+  // The newest message at the moment when the user scrolled away, or null at the bottom.
+  const [seenSortOrder, setSeenSortOrder] = useState<number | null>(null);
+  const unseenCount =
+    seenSortOrder === null
+      ? 0
+      : messages.filter(({ direction, sortOrder }) => direction === "in" && sortOrder > seenSortOrder).length;
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const distance = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    const isAtBottom = distance <= layoutMeasurement.height * BOTTOM_THRESHOLD;
+    setSeenSortOrder((sortOrder) => (isAtBottom ? null : (sortOrder ?? newestSortOrder)));
+  }
+
+  const followedSortOrder = useRef(newestSortOrder);
+  useEffect(() => {
+    const isNew = newestSortOrder > followedSortOrder.current;
+    followedSortOrder.current = newestSortOrder;
+    if (isNew && newestMessage?.direction === "out") listRef.current?.scrollToEnd({ animated: false });
+  }, [newestSortOrder, newestMessage?.direction]);
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={getKey}
+        getItemType={getItemType}
+        renderItem={renderItem}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={conversation.loadOlderMessages}
+        onStartReachedThreshold={1}
+        onScroll={handleScroll}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {seenSortOrder !== null && (
+        <Button
+          label={
+            unseenCount > 0
+              ? t("chat.list.newMessages", { count: unseenCount })
+              : t("chat.list.scrollToNewest")
+          }
+          icon={ArrowDownIcon}
+          variant={unseenCount > 0 ? "primary" : "neutral"}
+          size="small"
+          onPress={() => listRef.current?.scrollToEnd({ animated: !isMotionReduced })}
+          style={styles.newestButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  emptyContent: { flexGrow: 1 },
+  content: { paddingBottom: SPACING.sm },
+  newestButton: { position: "absolute", bottom: SPACING.xs, alignSelf: "center" },
+});
