@@ -9,6 +9,10 @@ import { createPreviewControls } from "./preview/previewControls";
 
 // react-native-web lacks this function, which BottomSheetTextInput calls on blur.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+// A multiline input grows with its text on a phone.
+document.head.append(
+  Object.assign(document.createElement("style"), { textContent: "textarea { field-sizing: content }" }),
+);
 
 const query = new URLSearchParams(location.search);
 const platform = createPreviewPlatform({

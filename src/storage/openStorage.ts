@@ -92,7 +92,7 @@ export async function eraseStorage({
   secureStore,
 }: ServicePlatform): Promise<void> {
   await databaseFile.delete();
-  for (const directory of [fileSystem.dataDirectory, fileSystem.outputDirectory]) {
+  for (const directory of [fileSystem.outputDirectory, fileSystem.dataDirectory]) {
     for (const { uri } of fileSystem.listDirectory(directory)) fileSystem.delete(uri);
   }
   await secureStore.delete(DEVICE_SECRETS_KEY);
