@@ -153,6 +153,17 @@ describe("sharing", () => {
     expect(getReceivedPet(second, first)?.mood).toBe("hungry");
   });
 
+  test("a pet whose timer has not fired is up to date when it is shared on connect", async () => {
+    installFakeClock();
+    const first = await createTestDevice();
+    const second = await createTestDevice();
+    vi.setSystemTime(Date.now() + DAY_MS);
+
+    await connectDevices(first, second);
+
+    expect((await waitUntil(() => getReceivedPet(second, first))).mood).toBe("hungry");
+  });
+
   test("the last pet received is available offline after a restart", async () => {
     const [first, second] = await createConnectedDevices();
     first.pets.giveFood("meat");

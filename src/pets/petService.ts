@@ -132,9 +132,12 @@ export function createPetService({
       store.subscribe(() => speciesByFingerprint.set(indexSpecies())),
     ),
     sessions.subscribeToFrames(petFrame, receivePet),
-    sessions.onSessionOpened(sendPet),
-    // Timers do not run while the app is suspended.
+    // Timers can stop in the background, so both events read the clock again.
     platform.appState.subscribe(refreshOwnPet),
+    sessions.onSessionOpened((session) => {
+      refreshOwnPet();
+      sendPet(session);
+    }),
   ];
 
   return {

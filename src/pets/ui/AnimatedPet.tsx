@@ -54,7 +54,7 @@ function FlyingFood({ food, portraitSize }: { food: PetFood; portraitSize: numbe
     return {
       transform: [
         { translateX: portraitSize * 0.5 * (1 - time) },
-        { translateY: portraitSize * (0.6 - 0.39 * time - 0.28 * Math.sin(Math.PI * time)) },
+        { translateY: portraitSize * (0.6 - 0.36 * time - 0.28 * Math.sin(Math.PI * time)) },
         { rotate: `${60 * (1 - time)}deg` },
         { scale: interpolate(time, [0, 0.85, 1], [1, 1, 0.2]) },
       ],

@@ -1,23 +1,21 @@
-import { Ellipse, G, Path } from "react-native-svg";
+import { Ellipse, Path } from "react-native-svg";
 
 import { Mouth } from "./Mouth";
 import { ART_COLORS } from "./petAppearance";
-import { Line, Mirrored } from "./primitives";
+import { Line } from "./primitives";
 import { getEarTransform, type SpeciesParts } from "./speciesParts";
+import { UprightEars } from "./UprightEars";
 
 export const catParts: SpeciesParts = {
   offsetY: 1,
   Head: ({ coat, marking, earScale, earDroop }) => (
     <>
-      <Mirrored>
-        <G transform={getEarTransform(17, -15, earScale, earDroop * 24)}>
-          <Path
-            d="M5 -18C10 -27 18 -34 25 -36.5Q29 -37.5 29.5 -33C31 -23 29 -12 25 -4Z"
-            fill={marking === "forehead" ? coat.base : coat.marking}
-          />
-          <Path d="M13 -19C16 -24 20 -28 24.5 -30.5C26 -24 25.5 -17 23 -11Z" fill={ART_COLORS.blush} />
-        </G>
-      </Mirrored>
+      <UprightEars
+        outerPath="M5 -18C10 -27 18 -34 25 -36.5Q29 -37.5 29.5 -33C31 -23 29 -12 25 -4Z"
+        innerPath="M13 -19C16 -24 20 -28 24.5 -30.5C26 -24 25.5 -17 23 -11Z"
+        transform={getEarTransform(17, -15, earScale, earDroop * 24)}
+        color={marking === "forehead" ? coat.base : coat.marking}
+      />
       <Path
         d="M0 -23C18 -23 30 -12 31 3C32 17 18 25 0 25C-18 25 -32 17 -31 3C-30 -12 -18 -23 0 -23Z"
         fill={coat.base}

@@ -1,23 +1,21 @@
-import { Ellipse, G, Path } from "react-native-svg";
+import { Ellipse, Path } from "react-native-svg";
 
 import { Mouth } from "./Mouth";
 import { ART_COLORS } from "./petAppearance";
-import { Line, Mirrored } from "./primitives";
+import { Line } from "./primitives";
 import { getEarTransform, type SpeciesParts } from "./speciesParts";
+import { UprightEars } from "./UprightEars";
 
 export const rabbitParts: SpeciesParts = {
   offsetY: 5,
   Head: ({ coat, marking, earScale, earDroop }) => (
     <>
-      <Mirrored>
-        <G transform={getEarTransform(10, -15, earScale, earDroop * 48)}>
-          <Path
-            d="M4 -14C0 -28 4 -48 13.5 -48C23 -48 23 -28 16 -12Z"
-            fill={marking === "patch" ? coat.marking : coat.base}
-          />
-          <Path d="M8.5 -19C6.5 -28 8.5 -43 13 -43C17.5 -43 17 -28 13.5 -18Z" fill={ART_COLORS.blush} />
-        </G>
-      </Mirrored>
+      <UprightEars
+        outerPath="M4 -14C0 -28 4 -48 13.5 -48C23 -48 23 -28 16 -12Z"
+        innerPath="M8.5 -19C6.5 -28 8.5 -43 13 -43C17.5 -43 17 -28 13.5 -18Z"
+        transform={getEarTransform(10, -15, earScale, earDroop * 48)}
+        color={marking === "patch" ? coat.marking : coat.base}
+      />
       <Path
         d="M0 -21C14 -21 23 -13 26 -1C33 15 19 24 0 24C-19 24 -33 15 -26 -1C-23 -13 -14 -21 0 -21Z"
         fill={coat.base}
