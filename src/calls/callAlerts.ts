@@ -20,25 +20,39 @@ const END_CAUSES: Record<EndReason, SystemCallEndCause> = {
 export interface CallAlerts {
   startCall(call: Call): void;
   updateCall(call: Call, previousCall: Call): void;
-  /** Rings through a tone and a notification, for a call that the system's screen does not show. */
+  /** For an incoming call that the system's screen does not show. */
   ringInApp(call: Call): void;
   /** Notifies only in the background; in the foreground, the app's screens show it. */
   notifyMissedCall(call: Call): void;
+  dispose(): void;
 }
 
 export function createCallAlerts({ platform, peers }: ServiceContext): CallAlerts {
   const { systemCalls, callTones, notifications, appState, logger } = platform;
   let ringingCallId: string | null = null;
+  let callRingingInApp: Call | null = null;
 
   function getPeerName({ peerId }: Call): string {
     return peers.getPeer(peerId)?.displayName ?? "";
   }
 
+  // The notification has its own ringtone, so only one of the two sounds at a time.
+  function updateInAppRinging(): void {
+    if (!callRingingInApp) return;
+    const key = { kind: "call", peerId: callRingingInApp.peerId } as const;
+    if (appState.get() === "foreground") {
+      notifications.dismiss(key);
+      callTones.setTone("ringtone");
+    } else {
+      callTones.setTone(null);
+      notifications.show({ ...key, title: getPeerName(callRingingInApp), body: i18n.t("calls.incoming") });
+    }
+  }
+
   function ringInApp(call: Call): void {
     if (call.id !== ringingCallId || !isAwaitingAnswer(call)) return;
-    callTones.setTone("ringtone");
-    const body = i18n.t("calls.incoming");
-    notifications.show({ kind: "call", peerId: call.peerId, title: getPeerName(call), body });
+    callRingingInApp = call;
+    updateInAppRinging();
   }
 
   async function startSystemCall(call: Call): Promise<void> {
@@ -61,6 +75,7 @@ export function createCallAlerts({ platform, peers }: ServiceContext): CallAlert
 
   function stopRinging({ peerId }: Call): void {
     ringingCallId = null;
+    callRingingInApp = null;
     callTones.setTone(null);
     notifications.dismiss({ kind: "call", peerId });
   }
@@ -68,6 +83,7 @@ export function createCallAlerts({ platform, peers }: ServiceContext): CallAlert
   return {
     ringInApp,
     notifyMissedCall,
+    dispose: appState.subscribe(updateInAppRinging),
     startCall(call) {
       ringingCallId = call.id;
       notifications.dismiss({ kind: "missedCall", peerId: call.peerId });

@@ -186,6 +186,7 @@ export function createCallService(context: ServiceContext): CallService {
       isDisposed = true;
       for (const unsubscribe of subscriptions) unsubscribe();
       ongoingCall?.end("hangUp");
+      alerts.dispose();
     },
   };
 }

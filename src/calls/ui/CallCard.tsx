@@ -60,6 +60,7 @@ export function CallCard({ peer, onSendVoiceNote }: CallCardProps): ReactNode {
         <ButtonStack>
           <Button
             label={t(outcome ? "calls.callAgain" : "calls.call")}
+            accessibilityLabel={outcome ? undefined : t("calls.callDevice", { name: peer.displayName })}
             icon={PhoneIcon}
             isDisabled={!isConnected || isInOtherCall}
             onPress={() => void runAction(() => calls.placeCall(peer.id))}

@@ -1,5 +1,6 @@
 export const calls = {
   call: "Call",
+  callDevice: "Call {{name}}",
   callAgain: "Call again",
   answer: "Answer",
   hangUp: "Hang up",
