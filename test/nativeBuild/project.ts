@@ -11,11 +11,11 @@ export const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, "../..");
 /** Runs an executable of node_modules/.bin, and resolves to its standard output. */
 export async function runTool(name: string, toolArguments: string[], cwd = PROJECT_DIRECTORY) {
   // vitest sets NODE_ENV to "test", which would change the Babel and Metro configuration.
-  const { NODE_ENV: _nodeEnv, ...environment } = process.env;
+  const env = { ...process.env, NODE_ENV: "production", CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
   const { stdout } = await promisify(execFile)(
     path.join(PROJECT_DIRECTORY, "node_modules/.bin", name),
     toolArguments,
-    { cwd, env: { ...environment, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" }, maxBuffer: 2 ** 26 },
+    { cwd, env, maxBuffer: 2 ** 26 },
   );
   return stdout;
 }

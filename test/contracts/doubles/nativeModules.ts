@@ -41,7 +41,7 @@ const EXPO_MODULES = {
   ExpoSQLite: sqliteModule,
 };
 
-const expoModulesCore = jest.requireMock<typeof import("expo")>("expo-modules-core");
+const expoModulesCore = jest.requireMock("expo-modules-core");
 const { requireNativeModule } = expoModulesCore;
 expoModulesCore.requireNativeModule = (name) => EXPO_MODULES[name] ?? requireNativeModule(name);
 Object.assign(NativeModules, { TcpSockets: tcpSocketModule, QuickBase64: quickBase64Module });
