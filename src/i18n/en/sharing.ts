@@ -1,1 +1,24 @@
-export const sharing = {} as const;
+export const sharing = {
+  title: "Send with Lanyard",
+  loading: "Getting your files ready…",
+  textFileName: "Shared text",
+  unreadable_one: "{{count, number}} file couldn’t be read and is left out",
+  unreadable_other: "{{count, number}} files couldn’t be read and are left out",
+  failedTitle: "Couldn’t read what you shared",
+  failedMessage: "Share it again from the other app, or pick it from Files in a connection.",
+  emptyTitle: "Nothing to send",
+  emptyMessage: "Use the Share button in another app and choose Lanyard.",
+  sections: { connected: "Connected", nearby: "Nearby", saved: "Saved" },
+  hints: {
+    connected: "Ready to receive",
+    nearby: "Sends once they accept",
+    saved: "Not nearby right now",
+    waiting: "Sends as soon as it connects",
+  },
+  sendTo: "Send to {{name}}",
+  noDevicesTitle: "No devices yet",
+  noDevicesMessage: "Open Lanyard on the other phone and join the same Wi-Fi. It will appear here.",
+  discoveryOff: "Turn on discovery to see the devices on your Wi-Fi.",
+  turnOnDiscovery: "Turn on discovery",
+  permissionDenied: "Allow local network access for Lanyard to see the devices on your Wi-Fi.",
+} as const;

@@ -1,0 +1,1 @@
+export { ReceivedFilesScreen as default } from "../src/transfers/ui/ReceivedFilesScreen";
