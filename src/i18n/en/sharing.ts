@@ -15,10 +15,5 @@ export const sharing = {
     saved: "Not nearby right now",
     waiting: "Sends as soon as it connects",
   },
-  sendTo: "Send to {{name}}",
-  noDevicesTitle: "No devices yet",
-  noDevicesMessage: "Open Lanyard on the other phone and join the same Wi-Fi. It will appear here.",
-  discoveryOff: "Turn on discovery to see the devices on your Wi-Fi.",
-  turnOnDiscovery: "Turn on discovery",
-  permissionDenied: "Allow local network access for Lanyard to see the devices on your Wi-Fi.",
+  sendTo: "Send to {{name}}, {{trust}}",
 } as const;

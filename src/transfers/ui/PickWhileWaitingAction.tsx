@@ -1,8 +1,10 @@
+import { usePathname } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { OutgoingAttempt } from "../../sessions/sessionTypes";
+import { useAttemptSubject } from "../../sessions/ui/useAttemptSubject";
 import { openSession } from "../../ui/navigation";
 import { Text } from "../../ui/Text";
 import { SPACING } from "../../ui/theme";
@@ -17,10 +19,12 @@ export function PickWhileWaitingAction({ attempt }: { attempt: OutgoingAttempt }
   const { t } = useTranslation();
   const { transfers, sessions } = useServices();
   const { activeKind, pickFiles } = useFilePicker();
+  const subject = useAttemptSubject(attempt);
+  const isSharing = usePathname() === "/share";
   const selections = useStore(transfers.waitingSelections).filter(
-    ({ fingerprint }) => fingerprint === null || fingerprint === attempt.device?.fingerprint,
+    ({ fingerprint }) => fingerprint === null || fingerprint === subject.fingerprint,
   );
-  if (attempt.state.status !== "awaitingApproval") return null;
+  if (isSharing) return null;
 
   function handlePick(kind: PickerKind): void {
     // Joins the attempt now: once the picker has closed, the same call could dial a device that has declined.

@@ -24,14 +24,18 @@ import { joinFacts } from "./transferText";
 import { useBatchAnnouncements } from "./useBatchAnnouncements";
 import { useFileCommands } from "./useFileCommands";
 
-/** Shows incoming offers one at a time, over any screen. Connection sheets go first, because they expire. */
+/** Shows offers one at a time, over any screen. Connection sheets and calls go first, because they expire. */
 export function TransferOfferHost(): ReactNode {
-  const { transfers, sessions } = useServices();
+  const { transfers, sessions, calls } = useServices();
   const runAction = useAction();
   const offers = useStore(transfers.offers);
   const hasRequest = useStoreSelector(sessions.requests, (requests) => requests.length > 0);
   const hasAttempt = useStoreSelector(sessions.attempts, (attempts) => attempts.length > 0);
-  const nextOfferId = hasRequest || hasAttempt ? undefined : offers[0]?.id;
+  const isRinging = useStoreSelector(
+    calls.current,
+    (call) => call?.state === "ringing" && call.direction === "in",
+  );
+  const nextOfferId = hasRequest || hasAttempt || isRinging ? undefined : offers[0]?.id;
   const [shownOfferId, setShownOfferId] = useState<string>();
   useBatchAnnouncements();
 
