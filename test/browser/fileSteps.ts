@@ -1,0 +1,68 @@
+import type { FileChooser, Page } from "playwright-core";
+
+import { clickButton } from "./previewBrowser";
+
+export function createTextFile(name: string) {
+  return { name, mimeType: "text/plain", buffer: Buffer.from(`content of ${name}`) };
+}
+
+export async function pickFiles(
+  page: Page,
+  buttonName: string,
+  files: Parameters<FileChooser["setFiles"]>[0],
+) {
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), clickButton(page, buttonName)]);
+  await chooser.setFiles(files);
+}
+
+/** Makes the connected `preview.devices[deviceName]` offer zero-filled files, given as sizes by name. */
+export function offerFiles(
+  page: Page,
+  deviceName: string,
+  sizes: Record<string, number>,
+  directoryPath: string[] = [],
+) {
+  return page.evaluate(
+    (offer) => {
+      const { transfers, platform } = preview.devices[offer.deviceName];
+      const files = Object.entries(offer.sizes).map(([name, sizeBytes]) => ({
+        ...preview.samples.createSampleFile(platform.fileSystem, name, sizeBytes),
+        directoryPath: offer.directoryPath,
+      }));
+      transfers.send([preview.phone.identity.deviceId], files);
+    },
+    { deviceName, sizes, directoryPath },
+  );
+}
+
+/** Makes the connected `preview.devices[deviceName]` answer its first offer. */
+export async function answerOffer(
+  page: Page,
+  deviceName: string,
+  method: "acceptOffer" | "declineOffer" = "acceptOffer",
+) {
+  await page.waitForFunction(
+    (answer) => {
+      const { transfers } = preview.devices[answer.deviceName];
+      const [offer] = transfers.offers.get();
+      if (offer) transfers[answer.method](offer.id);
+      return offer;
+    },
+    { deviceName, method },
+  );
+}
+
+export async function waitForReceivedCount(page: Page, fileCount: number) {
+  await page.waitForFunction(
+    (expected) => preview.phone.transfers.storageUsage.get().fileCount === expected,
+    fileCount,
+  );
+}
+
+export async function completeFirstLaunch(page: Page, name: string) {
+  const field = page.getByLabel("Your name");
+  await field.fill(name);
+  await clickButton(page, "Continue");
+  await field.waitFor({ state: "detached" });
+  await clickButton(page, "Continue");
+}
