@@ -66,3 +66,16 @@ export async function completeFirstLaunch(page: Page, name: string) {
   await field.waitFor({ state: "detached" });
   await clickButton(page, "Continue");
 }
+
+/** Delays each read of a demo device, so that its transfers stay in progress. */
+export function throttleReads(page: Page, deviceName: string) {
+  return page.evaluate((name) => {
+    const { fileSystem } = preview.devices[name].platform;
+    const { openFile } = fileSystem;
+    fileSystem.openFile = (uri, mode) => {
+      const handle = openFile(uri, mode);
+      const delay = (length: number) => new Promise((resolve) => setTimeout(resolve, length / 3000));
+      return { ...handle, read: (offset, length) => delay(length).then(() => handle.read(offset, length)) };
+    };
+  }, deviceName);
+}

@@ -11,6 +11,7 @@ import {
   createTextFile,
   offerFiles,
   pickFiles,
+  throttleReads,
   waitForReceivedCount,
 } from "./fileSteps";
 import {
@@ -149,6 +150,29 @@ describe("receiving", () => {
     expect(await offerTitle.count()).toBe(0);
     await clickButton(page, "Decline");
     await offerTitle.waitFor();
+  });
+
+  it("does not render a finished row again while another file makes progress", async () => {
+    const { page } = await openFilesSegment();
+    await throttleReads(page, TABLET);
+    await offerFiles(page, TABLET, { "small.txt": 1, "large.bin": 60_000_000 });
+    await clickButton(page, "Accept");
+    await page.getByRole("button", { name: "Share small.txt" }).waitFor();
+    await page.getByRole("progressbar", { name: "large.bin" }).waitFor();
+
+    // A row asks for its transfer's store once in each render.
+    const renderedNames = await page.evaluate(() => {
+      const { transfers } = preview.phone;
+      const { getTransfer } = transfers;
+      const names: (string | undefined)[] = [];
+      return new Promise<typeof names>((resolve) => {
+        transfers.getTransfer = (transferId) => {
+          if (names.push(getTransfer(transferId).get()?.name) === 5) resolve([...names]);
+          return getTransfer(transferId);
+        };
+      });
+    });
+    expect(new Set(renderedNames)).toEqual(new Set(["large.bin"]));
   });
 
   it("moves a photo to the gallery when Save to Photos is on", async () => {

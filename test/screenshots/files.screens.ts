@@ -6,6 +6,7 @@ import {
   createTextFile,
   offerFiles,
   pickFiles,
+  throttleReads,
   waitForReceivedCount,
 } from "../browser/fileSteps";
 import { addConnectedDevice, clickButton, openPhone, showSession } from "../browser/previewBrowser";
@@ -49,19 +50,6 @@ function sendFile(page: Page, peerId: string, name: string, sizeBytes: number) {
     },
     { peerId, name, sizeBytes },
   );
-}
-
-/** Delays each read of a demo device, so that its transfers stay in progress. */
-function throttleReads(page: Page, deviceName: string) {
-  return page.evaluate((name) => {
-    const { fileSystem } = preview.devices[name].platform;
-    const { openFile } = fileSystem;
-    fileSystem.openFile = (uri, mode) => {
-      const handle = openFile(uri, mode);
-      const delay = (length: number) => new Promise((resolve) => setTimeout(resolve, length / 3000));
-      return { ...handle, read: (offset, length) => delay(length).then(() => handle.read(offset, length)) };
-    };
-  }, deviceName);
 }
 
 async function captureAfterText(page: Page, text: string | RegExp, name: string) {

@@ -11,7 +11,7 @@ export function ShareHost(): null {
   const share = useStore(sharing.current);
 
   useEffect(() => {
-    if (share) router.navigate("/share", { dangerouslySingular: true });
+    if (share) router.navigate("/share");
   }, [share]);
 
   useEffect(

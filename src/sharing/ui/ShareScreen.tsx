@@ -1,8 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
-import { useNavigation } from "expo-router";
+import { useFocusEffect, useNavigation } from "expo-router";
 import { ExportIcon } from "phosphor-react-native/src/icons/Export";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
-import { useEffect, useState, type ReactNode } from "react";
+import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -41,8 +41,13 @@ export function ShareScreen(): ReactNode {
   // The last share stays on screen while the screen slides away.
   const [share, setShare] = useState(currentShare);
   if (currentShare !== null && currentShare !== share) setShare(currentShare);
+  useFocusEffect(useCallback(() => setShare(sharing.current.get()), [sharing]));
 
-  useEffect(() => navigation.addListener("beforeRemove", sharing.discard), [navigation, sharing]);
+  useEffect(() => {
+    const unsubscribe = navigation.addListener("removed", sharing.discard);
+    // The router emits "removed" after this cleanup.
+    return () => queueMicrotask(unsubscribe);
+  }, [navigation, sharing]);
 
   const closeButton = <Button label={t("common.close")} variant="neutral" size="medium" onPress={goBack} />;
   return (

@@ -33,7 +33,7 @@ export function TransferOfferHost(): ReactNode {
   const hasAttempt = useStoreSelector(sessions.attempts, (attempts) => attempts.length > 0);
   const isRinging = useStoreSelector(
     calls.current,
-    (call) => call?.state === "ringing" && call.direction === "in",
+    (call) => call?.state === "ringing" && call.direction === "incoming",
   );
   const nextOfferId = hasRequest || hasAttempt || isRinging ? undefined : offers[0]?.id;
   const [shownOfferId, setShownOfferId] = useState<string>();
