@@ -2,6 +2,7 @@ import { File, FileMode, type Directory } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import type { ExportedFile, FileActions } from "../platform/fileActions";
+import { numberFileName } from "../transfers/fileNames";
 import { pickSystemDirectory } from "./pickSystemDirectory";
 
 const COPY_BUFFER_BYTES = 1024 * 1024;
@@ -22,7 +23,7 @@ function openTargetDirectory(directory: Directory): TargetDirectory {
 function reserveName({ usedNames }: TargetDirectory, name: string): string {
   let candidate = name;
   for (let number = 2; usedNames.has(candidate.toLowerCase()); number += 1) {
-    candidate = name.replace(/(?<=.)(\.[^.]+)?$/, ` (${number})$1`);
+    candidate = numberFileName(name, number);
   }
   usedNames.add(candidate.toLowerCase());
   return candidate;
