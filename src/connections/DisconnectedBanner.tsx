@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { ReconnectButton } from "../background/ui/ReconnectButton";
 import type { Peer } from "../peers/peer";
 import { NoNetworkBanner } from "../sessions/ui/NoNetworkBanner";
 import { Banner } from "../ui/Banner";
@@ -16,7 +17,7 @@ import { useStoreSelector } from "../ui/useStore";
 
 export function DisconnectedBanner({ peer }: { peer: Peer }): ReactNode {
   const { t } = useTranslation();
-  const { peers, platform, sessions } = useServices();
+  const { peers, platform } = useServices();
   const runAction = useAction();
   const isConnected = useIsConnected(peer.id);
   const hasLan = useStoreSelector(platform.lanMonitor, (lanInterfaces) => lanInterfaces.length > 0);
@@ -38,14 +39,13 @@ export function DisconnectedBanner({ peer }: { peer: Peer }): ReactNode {
     );
   }
   if (!hasLan) return <NoNetworkBanner />;
-  const reconnect = (): void => void sessions.connect({ kind: "peer", peerId: peer.id });
   return (
     <Banner
       style={styles.banner}
       tone="neutral"
       icon={PlugsIcon}
       title={t("connections.notConnected")}
-      actions={<Button label={t("common.reconnect")} size="small" onPress={reconnect} />}
+      actions={<ReconnectButton peerIds={[peer.id]} />}
     />
   );
 }

@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import type { SessionSegment } from "../ui/navigation";
 import { FONTS, MIN_TOUCH_TARGET, RADII } from "../ui/theme";
+import { useServices } from "../ui/useServices";
+import { useStoreSelector } from "../ui/useStore";
 import { createThemedStyles, useTheme } from "../ui/useTheme";
 
 export const SESSION_SEGMENTS: readonly SessionSegment[] = ["chat", "files", "call"];
@@ -18,7 +20,7 @@ export function SegmentBar({ peerId, selectedSegment, onSelect }: SegmentBarProp
   const { t } = useTranslation();
   const styles = useStyles();
   const { scheme, colors, tones } = useTheme();
-  const unreadCount = peerId.length * 0;
+  const unreadCount = useStoreSelector(useServices().chat.unreadCounts, (counts) => counts.get(peerId) ?? 0);
   const font = { fontFamily: FONTS.semiBold, fontSize: 15, fontWeight: "normal" } as const;
 
   function getLabel(name: SessionSegment): string {

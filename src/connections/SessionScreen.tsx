@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 
 import { CallBar } from "../calls/ui/CallBar";
 import { CallSegment } from "../calls/ui/CallSegment";
+import { ChatSegment } from "../chat/ui/ChatSegment";
 import { SaveDeviceBanner } from "../savedDevices/ui/SaveDeviceBanner";
 import { EmptyState } from "../ui/EmptyState";
 import type { SessionSegment } from "../ui/navigation";
@@ -13,6 +14,8 @@ import { PageHeader } from "../ui/PageHeader";
 import { Screen } from "../ui/Screen";
 import { SPACING } from "../ui/theme";
 import { usePeer } from "../ui/usePeer";
+import { useServices } from "../ui/useServices";
+import { useStoreSelector } from "../ui/useStore";
 import { DisconnectedBanner } from "./DisconnectedBanner";
 import { SegmentBar, SESSION_SEGMENTS } from "./SegmentBar";
 import { SessionHeader } from "./SessionHeader";
@@ -21,6 +24,7 @@ export function SessionScreen(): ReactNode {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ peerId?: string; segment?: string }>();
   const peer = usePeer(params.peerId ?? "");
+  const isCallActive = useStoreSelector(useServices().calls.current, (call) => call !== null);
   const segment = SESSION_SEGMENTS.find((name) => name === params.segment) ?? "chat";
   const selectSegment = (name: SessionSegment): void => router.setParams({ segment: name });
 
@@ -46,6 +50,7 @@ export function SessionScreen(): ReactNode {
       <DisconnectedBanner peer={peer} />
       <SaveDeviceBanner peerId={peer.id} />
       <View style={styles.segment}>
+        {segment === "chat" && <ChatSegment peerId={peer.id} isCallActive={isCallActive} />}
         {segment === "call" && <CallSegment peerId={peer.id} onSendVoiceNote={() => selectSegment("chat")} />}
       </View>
     </Screen>

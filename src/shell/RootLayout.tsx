@@ -2,6 +2,7 @@ import { PortalProvider } from "@gorhom/portal";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
+import { BackgroundHost } from "../background/ui/BackgroundHost";
 import { CallOverlay } from "../calls/ui/CallOverlay";
 import { ConnectionSheets } from "../sessions/ui/ConnectionSheets";
 import { ToastHost } from "../ui/ToastHost";
@@ -13,6 +14,7 @@ export function RootLayout(): ReactNode {
     <>
       <PortalProvider>
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+        <BackgroundHost />
         <CallOverlay />
         <ConnectionSheets />
       </PortalProvider>

@@ -13,6 +13,7 @@ import { CountBadge } from "../ui/CountBadge";
 import { ScalePressable } from "../ui/ScalePressable";
 import { DURATIONS_MS, RADII } from "../ui/theme";
 import { useServices } from "../ui/useServices";
+import { useStoreSelector } from "../ui/useStore";
 import { TAB_BAR_HEIGHT, TAB_BAR_MARGIN, useTabBarLayout } from "../ui/useTabBarLayout";
 import { createThemedStyles, useTheme } from "../ui/useTheme";
 
@@ -35,9 +36,11 @@ export function TabBar({ selectedRoute, onSelect }: TabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, tones } = useTheme();
-  const { identity } = useServices();
+  const { chat, identity } = useServices();
   const { bottomOffset } = useTabBarLayout();
-  const unreadCount: number = 0;
+  const unreadCount = useStoreSelector(chat.unreadCounts, (counts) =>
+    [...counts.values()].reduce((total, count) => total + count, 0),
+  );
 
   const barWidth = Math.min(useWindowDimensions().width - 2 * TAB_BAR_MARGIN, MAX_BAR_WIDTH);
   const tabWidth = barWidth / TABS.length;

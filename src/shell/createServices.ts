@@ -1,5 +1,8 @@
+import { createBackgroundService, type BackgroundService } from "../background/backgroundService";
 import { createCallService } from "../calls/callService";
 import type { CallService } from "../calls/callTypes";
+import { createChatService } from "../chat/chatService";
+import type { ChatService } from "../chat/chatTypes";
 import { createDiscoveryService, type DiscoveryService } from "../discovery/discoveryService";
 import { createIdentityService } from "../identity/identityService";
 import type { InvitationChannel } from "../invitations/invitationChannel";
@@ -13,14 +16,19 @@ import { createSessionService } from "../sessions/sessionService";
 import { createSettingsService, type SettingsService } from "../settings/settingsService";
 import { openStorage } from "../storage/openStorage";
 import { loadPreferences } from "../storage/preferences";
+import { createTransferService } from "../transfers/transferService";
+import type { TransferService } from "../transfers/transferTypes";
 
 export interface Services extends ServiceContext {
   settings: SettingsService;
   discovery: DiscoveryService;
   library: LibraryService;
   pets: PetService;
+  transfers: TransferService;
+  chat: ChatService;
   calls: CallService;
   invitations: InvitationService;
+  background: BackgroundService;
   /** Starts listening and discovery. First launch comes before it, because it triggers system prompts. */
   start(): Promise<void>;
   /** Stops all activity and closes the database. The services cannot be used afterwards. */
@@ -50,8 +58,11 @@ export async function createServices(
   const discovery = createDiscoveryService(context);
   const library = createLibraryService(context);
   const pets = createPetService(context);
+  const transfers = createTransferService(context);
+  const chat = createChatService(context, transfers.attachments);
   const calls = createCallService(context);
   const invitations = createInvitationService(context, options.invitationChannel);
+  const background = createBackgroundService({ ...context, transfers, chat, calls, invitations });
 
   return {
     ...context,
@@ -59,20 +70,27 @@ export async function createServices(
     discovery,
     library,
     pets,
+    transfers,
+    chat,
     calls,
     invitations,
+    background,
     async start() {
       pets.start();
       await invitations.start();
       await sessions.start();
       discovery.start();
+      background.start();
     },
     async dispose() {
+      background.dispose();
       discovery.stop();
       invitations.dispose();
       calls.dispose();
       pets.dispose();
       await sessions.stop();
+      chat.dispose();
+      transfers.dispose();
       storage.database.close();
     },
   };
