@@ -18,7 +18,7 @@ const EVENTS = [
   "connect",
   "restart",
 ] as const;
-const schedules = fc.sample(fc.array(fc.constantFrom(...EVENTS), { minLength: 30, maxLength: 40 }), {
+const schedules = await fc.sample(fc.array(fc.constantFrom(...EVENTS), { minLength: 30, maxLength: 40 }), {
   seed: 1,
   numRuns: 6,
 });
