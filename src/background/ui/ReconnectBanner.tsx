@@ -8,7 +8,6 @@ import Animated, { FadeInDown } from "react-native-reanimated";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from "../../ui/theme";
-import { useHasLan } from "../../ui/useHasLan";
 import { usePeer } from "../../ui/usePeer";
 import { useServices } from "../../ui/useServices";
 import { useStore } from "../../ui/useStore";
@@ -19,10 +18,10 @@ import { useHasInterruptedTransfers } from "./useHasInterruptedTransfers";
 /** Floats above the tab bar. The Session screen has its own banner with the same button. */
 export function ReconnectBanner(): ReactNode {
   const { t } = useTranslation();
-  const { background } = useServices();
+  const { background, platform } = useServices();
   const { reservedHeight } = useTabBarLayout();
   const isTabVisible = useSegments()[0] === "(tabs)";
-  const hasLan = useHasLan();
+  const hasLan = useStore(platform.lanMonitor).length > 0;
   const peerIds = useStore(background.interruptedPeerIds);
   const firstPeer = usePeer(peerIds[0] ?? "");
   const hasTransfers = useHasInterruptedTransfers(peerIds);
