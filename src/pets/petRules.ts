@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { PET_HUNGER_MS, PET_LIFE_STAGE_MS } from "../common/limits";
 import {
   PET_LIFE_STAGES,
   petSchema,
@@ -8,9 +9,6 @@ import {
   type PetLifeStage,
   type PetSpecies,
 } from "../protocol/petFrames";
-
-const HUNGER_INTERVAL_MS = 24 * 60 * 60 * 1000;
-const LIFE_STAGE_DURATION_MS = 7 * HUNGER_INTERVAL_MS;
 
 export const ownPetSchema = petSchema.extend({ createdAt: z.number(), hungryAt: z.number() });
 
@@ -23,17 +21,17 @@ export function createPet(species: PetSpecies, now: number): OwnPet {
     mood: "calm",
     lifeStage: "baby",
     createdAt: now,
-    hungryAt: now + HUNGER_INTERVAL_MS,
+    hungryAt: now + PET_HUNGER_MS,
   };
 }
 
 export function feedPet(pet: OwnPet, food: PetFood, now: number): OwnPet {
-  return { ...pet, food, mood: "happy", hungryAt: now + HUNGER_INTERVAL_MS };
+  return { ...pet, food, mood: "happy", hungryAt: now + PET_HUNGER_MS };
 }
 
 function getLifeStageEnd(pet: OwnPet, lifeStage: PetLifeStage): number {
   if (lifeStage === "elder") return Infinity;
-  return pet.createdAt + (PET_LIFE_STAGES.indexOf(lifeStage) + 1) * LIFE_STAGE_DURATION_MS;
+  return pet.createdAt + (PET_LIFE_STAGES.indexOf(lifeStage) + 1) * PET_LIFE_STAGE_MS;
 }
 
 /**
@@ -41,7 +39,7 @@ function getLifeStageEnd(pet: OwnPet, lifeStage: PetLifeStage): number {
  * neither `mood` nor `lifeStage`, and leaves `hungryAt` at most 24 hours ahead.
  */
 export function advancePet(pet: OwnPet, now: number): OwnPet {
-  const hungryAt = Math.min(pet.hungryAt, now + HUNGER_INTERVAL_MS);
+  const hungryAt = Math.min(pet.hungryAt, now + PET_HUNGER_MS);
   const mood = now >= hungryAt ? "hungry" : pet.mood;
   const remainingStages = PET_LIFE_STAGES.slice(PET_LIFE_STAGES.indexOf(pet.lifeStage));
   const lifeStage = remainingStages.find((stage) => now < getLifeStageEnd(pet, stage)) ?? "elder";

@@ -4,7 +4,7 @@ import type { Coat, Marking } from "./petAppearance";
 
 export type MouthShape = "smile" | "open" | "frown" | "small";
 
-export interface HeadProps {
+interface HeadProps {
   coat: Coat;
   marking: Marking;
   earScale: number;
