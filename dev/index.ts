@@ -5,6 +5,8 @@ import { TextInput } from "react-native";
 import { registerApp } from "../src/shell/registerApp";
 import { startFileServer } from "./preview/adapters/memoryFileSystem";
 import { createPreviewPlatform } from "./preview/createPreviewPlatform";
+import { startDemoDevices } from "./preview/demo/demoDevices";
+import { DeveloperPanel } from "./preview/DeveloperPanel";
 import { createPreviewControls } from "./preview/previewControls";
 
 // react-native-web lacks this function, which BottomSheetTextInput calls on blur.
@@ -15,6 +17,7 @@ document.head.append(
 );
 
 const query = new URLSearchParams(location.search);
+const hasDemo = query.get("demo") !== "off";
 const platform = createPreviewPlatform({
   name: query.get("name"),
   isDemoDevice: false,
@@ -22,4 +25,8 @@ const platform = createPreviewPlatform({
 });
 
 startFileServer();
-globalThis.preview = createPreviewControls(platform, registerApp(platform));
+globalThis.preview = createPreviewControls(
+  platform,
+  registerApp(platform, hasDemo ? DeveloperPanel : undefined),
+);
+if (hasDemo) void startDemoDevices(preview);

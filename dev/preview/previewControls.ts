@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { i18n } from "../../src/i18n/i18n";
 import type { Startup } from "../../src/shell/startup";
 import type { PreviewPlatform } from "./createPreviewPlatform";
+import * as samples from "./demo/sampleFiles";
 import { connectDevices, createDemoDevice, dialDevice, type DemoDevice } from "./demoDevice";
 
 /** Exposed as `window.preview`, for the browser's console and the browser tests. */
@@ -15,6 +16,7 @@ export interface PreviewControls {
   addDevice(name: string): Promise<DemoDevice>;
   dialDevice: typeof dialDevice;
   connectDevices: typeof connectDevices;
+  samples: typeof samples;
   router: typeof router;
   i18n: typeof i18n;
 }
@@ -36,6 +38,7 @@ export function createPreviewControls(platform: PreviewPlatform, startup: Startu
     addDevice: async (name) => (devices[name] = await createDemoDevice(name)),
     dialDevice,
     connectDevices,
+    samples,
     router,
     i18n,
   };

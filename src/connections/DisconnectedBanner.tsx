@@ -11,16 +11,17 @@ import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { SPACING } from "../ui/theme";
 import { useAction } from "../ui/useAction";
+import { useHasLan } from "../ui/useHasLan";
 import { useIsConnected } from "../ui/usePeer";
 import { useServices } from "../ui/useServices";
 import { useStoreSelector } from "../ui/useStore";
 
 export function DisconnectedBanner({ peer }: { peer: Peer }): ReactNode {
   const { t } = useTranslation();
-  const { peers, platform } = useServices();
+  const { peers } = useServices();
   const runAction = useAction();
   const isConnected = useIsConnected(peer.id);
-  const hasLan = useStoreSelector(platform.lanMonitor, (lanInterfaces) => lanInterfaces.length > 0);
+  const hasLan = useHasLan();
   const isBlocked = useStoreSelector(peers.blockedDevices, () => peers.isBlocked(peer.fingerprint));
 
   if (isConnected) return null;

@@ -8,6 +8,7 @@ import { CallBar } from "../calls/ui/CallBar";
 import { CallSegment } from "../calls/ui/CallSegment";
 import { ChatSegment } from "../chat/ui/ChatSegment";
 import { SaveDeviceBanner } from "../savedDevices/ui/SaveDeviceBanner";
+import { FilesSegment } from "../transfers/ui/FilesSegment";
 import { EmptyState } from "../ui/EmptyState";
 import type { SessionSegment } from "../ui/navigation";
 import { PageHeader } from "../ui/PageHeader";
@@ -25,7 +26,7 @@ export function SessionScreen(): ReactNode {
   const params = useLocalSearchParams<{ peerId?: string; segment?: string }>();
   const peer = usePeer(params.peerId ?? "");
   const isCallActive = useStoreSelector(useServices().calls.current, (call) => call !== null);
-  const segment = SESSION_SEGMENTS.find((name) => name === params.segment) ?? "chat";
+  const segment = SESSION_SEGMENTS.find((name) => name === params.segment) ?? "files";
   const selectSegment = (name: SessionSegment): void => router.setParams({ segment: name });
 
   if (!peer) {
@@ -51,6 +52,7 @@ export function SessionScreen(): ReactNode {
       <SaveDeviceBanner peerId={peer.id} />
       <View style={styles.segment}>
         {segment === "chat" && <ChatSegment peerId={peer.id} isCallActive={isCallActive} />}
+        {segment === "files" && <FilesSegment peerId={peer.id} />}
         {segment === "call" && <CallSegment peerId={peer.id} onSendVoiceNote={() => selectSegment("chat")} />}
       </View>
     </Screen>

@@ -5,6 +5,9 @@ import type { ReactNode } from "react";
 import { BackgroundHost } from "../background/ui/BackgroundHost";
 import { CallOverlay } from "../calls/ui/CallOverlay";
 import { ConnectionSheets } from "../sessions/ui/ConnectionSheets";
+import { ShareHost } from "../sharing/ui/ShareHost";
+import { PickWhileWaitingAction } from "../transfers/ui/PickWhileWaitingAction";
+import { TransferOfferHost } from "../transfers/ui/TransferOfferHost";
 import { ToastHost } from "../ui/ToastHost";
 import { useTheme } from "../ui/useTheme";
 
@@ -16,7 +19,9 @@ export function RootLayout(): ReactNode {
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
         <BackgroundHost />
         <CallOverlay />
-        <ConnectionSheets />
+        <ShareHost />
+        <TransferOfferHost />
+        <ConnectionSheets renderWaitingAction={(attempt) => <PickWhileWaitingAction attempt={attempt} />} />
       </PortalProvider>
       <ToastHost />
     </>

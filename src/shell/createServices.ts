@@ -14,6 +14,7 @@ import { createLibraryService, type LibraryService } from "../savedDevices/libra
 import type { ServiceContext } from "../sessions/serviceContext";
 import { createSessionService } from "../sessions/sessionService";
 import { createSettingsService, type SettingsService } from "../settings/settingsService";
+import { createShareService, type ShareService } from "../sharing/shareService";
 import { openStorage } from "../storage/openStorage";
 import { loadPreferences } from "../storage/preferences";
 import { createTransferService } from "../transfers/transferService";
@@ -29,6 +30,7 @@ export interface Services extends ServiceContext {
   calls: CallService;
   invitations: InvitationService;
   background: BackgroundService;
+  sharing: ShareService;
   /** Starts listening and discovery. First launch comes before it, because it triggers system prompts. */
   start(): Promise<void>;
   /** Stops all activity and closes the database. The services cannot be used afterwards. */
@@ -63,6 +65,7 @@ export async function createServices(
   const calls = createCallService(context);
   const invitations = createInvitationService(context, options.invitationChannel);
   const background = createBackgroundService({ ...context, transfers, chat, calls, invitations });
+  const sharing = createShareService(context, transfers);
 
   return {
     ...context,
@@ -75,7 +78,9 @@ export async function createServices(
     calls,
     invitations,
     background,
+    sharing,
     async start() {
+      sharing.start();
       pets.start();
       await invitations.start();
       await sessions.start();
@@ -83,6 +88,7 @@ export async function createServices(
       background.start();
     },
     async dispose() {
+      sharing.dispose();
       background.dispose();
       discovery.stop();
       invitations.dispose();
