@@ -20,6 +20,7 @@ import { NearbyDeviceRow } from "./ui/NearbyDeviceRow";
 import { NearbyEmptyState } from "./ui/NearbyEmptyState";
 import { OwnDeviceCard } from "./ui/OwnDeviceCard";
 import { SortMenu } from "./ui/SortMenu";
+import { useOnRequestArrival } from "./ui/useOnRequestArrival";
 
 export function NearbyScreen(): ReactNode {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export function NearbyScreen(): ReactNode {
   const contentInset = { paddingBottom: useTabBarLayout().reservedHeight };
   const [openSheet, setOpenSheet] = useState<"address" | "code" | "help" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  useOnRequestArrival(openSheet !== null, closeSheet);
 
   const summary = (
     <>

@@ -27,7 +27,7 @@ export function addKnownDevice(page: Page, name: string, { isSaved = false } = {
 /** Replaces the stored fingerprint, so that the device's real one counts as changed. */
 export function replaceStoredFingerprint(page: Page, peerId: string) {
   return page.evaluate(
-    (id) => preview.phone.peers.updatePeer(id, { fingerprint: "5c1e90ab7d34f268".repeat(4) }),
+    (id) => preview.phone.peers.updatePeer(id, { fingerprint: "5c1e90ab7d34f268c07b41e9a5d3862f".repeat(2) }),
     peerId,
   );
 }

@@ -49,7 +49,7 @@ export const discovery = {
   },
   help: {
     title: "Can’t find a device?",
-    direct: "If the router only hides devices, you can still connect directly.",
+    direct: "Or skip the search and connect directly.",
   },
   manual: {
     address: "IP address",

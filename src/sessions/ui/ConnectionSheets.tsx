@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 
 import { showToast } from "../../ui/toastStore";
 import { useServices } from "../../ui/useServices";
@@ -15,6 +16,12 @@ export function ConnectionSheets({
   const { sessions } = useServices();
   const requests = useStore(sessions.requests);
   const attempts = useStore(sessions.attempts);
+  const hasRequest = requests.length > 0;
+
+  // A request can arrive while the user types, and the keyboard would cover its buttons.
+  useEffect(() => {
+    if (hasRequest) Keyboard.dismiss();
+  }, [hasRequest]);
 
   // The event is unauthenticated, so it raises a toast and cannot block the screen.
   useEffect(
@@ -28,7 +35,7 @@ export function ConnectionSheets({
   return (
     <>
       <AttemptSheet
-        attempts={requests.length > 0 ? [] : attempts}
+        attempts={hasRequest ? [] : attempts}
         renderWaitingAction={renderWaitingAction}
       />
       <RequestSheet requests={requests} />

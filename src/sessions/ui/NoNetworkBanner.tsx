@@ -5,14 +5,13 @@ import { StyleSheet } from "react-native";
 
 import { Banner } from "../../ui/Banner";
 import { SPACING } from "../../ui/theme";
-import { useServices } from "../../ui/useServices";
-import { useStore } from "../../ui/useStore";
+import { useHasLan } from "../../ui/useHasLan";
 
 /** Renders nothing while a LAN interface exists. */
 export function NoNetworkBanner(): ReactNode {
   const { t } = useTranslation();
-  const lanInterfaces = useStore(useServices().platform.lanMonitor);
-  if (lanInterfaces.length > 0) return null;
+  const hasLan = useHasLan();
+  if (hasLan) return null;
   return (
     <Banner
       tone="warning"
