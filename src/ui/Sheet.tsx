@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
-import { useCallback, useEffect, useRef, useState, type ReactNode } from "react";
+import { useCallback, useEffect, useId, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Easing } from "react-native-reanimated";
@@ -33,6 +33,12 @@ export function Sheet(props: SheetProps): ReactNode {
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
 
+  // The portal host renders its nodes as an array, so without a key a panel inherits another's state.
+  // The key also changes at each opening, because the library reports a close if it reopens while closing.
+  const sheetId = useId();
+  const [opening, setOpening] = useState({ isOpen, count: 0 });
+  if (opening.isOpen !== isOpen) setOpening({ isOpen, count: opening.count + Number(isOpen) });
+
   // The library ignores a close during its opening animation, so a timer ends the sheet in every case.
   useEffect(() => {
     if (isOpen || !isMounted) return;
@@ -42,7 +48,7 @@ export function Sheet(props: SheetProps): ReactNode {
 
   return isMounted ? (
     <Portal>
-      <SheetPanel {...props} />
+      <SheetPanel key={`${sheetId}/${opening.count}`} {...props} />
     </Portal>
   ) : null;
 }
@@ -60,10 +66,7 @@ function SheetPanel({ isOpen, onClose, title, isDismissible = true, children }: 
 
   useBackButton(isOpen, onClose);
   useEffect(() => {
-    if (isOpen) {
-      sheetRef.current?.snapToIndex(0);
-      return;
-    }
+    if (isOpen) return;
     Keyboard.dismiss();
     sheetRef.current?.close();
   }, [isOpen]);
