@@ -41,3 +41,6 @@ export function replyToMessages(device: DemoDevice): void {
     );
   });
 }
+
+/** Exposed as `preview.chatDemo`. */
+export const chatDemo = { sendSampleMessage, createSamplePhoto, createSampleVideo };
