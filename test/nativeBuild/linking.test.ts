@@ -19,7 +19,7 @@ function readFiles(pattern: string, cwd: string) {
 }
 
 const { modules: appleModules } = await resolveLinking("resolve", "apple");
-const { modules: androidModules } = await resolveLinking("resolve", "android");
+const { modules: androidModules, configuration } = await resolveLinking("resolve", "android");
 
 describe.each(listProjectDirectory("patches"))("the patch %s", (patchName) => {
   it("is for the installed version", () => {
@@ -57,6 +57,13 @@ describe.each(listProjectDirectory("modules"))("the local module %s", (name) => 
 });
 
 describe("the linked libraries", () => {
+  it("build each patched Expo module from source, since a prebuilt binary ignores its patch", () => {
+    const patchedNames = listProjectDirectory("patches").map((patchName) => patchName.split("+")[0]);
+    const patchedModules = patchedNames.filter((name) => name.startsWith("expo-"));
+
+    expect(configuration.buildFromSource).toEqual(expect.arrayContaining(patchedModules));
+  });
+
   it.each(["ios", "android"])("include those for sockets, discovery and calls on %s", async (platform) => {
     const { dependencies } = await resolveLinking("react-native-config", platform);
 
