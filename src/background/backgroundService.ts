@@ -24,6 +24,8 @@ export function createBackgroundService(context: BackgroundContext): BackgroundS
   const { platform, sessions, transfers } = context;
   const { appState, backgroundExecution, keepAwake } = platform;
   const interruptedPeerIds = createStore<readonly string[]>([]);
+  // `transfers.activity.get` can return a value that is never published, after which no lock would be released.
+  const transferActivity = createStore(transfers.activity.get());
   let stopBackgroundExecution: Unsubscribe | null = null;
   let isScreenKeptAwake = false;
   let isDisposed = false;
@@ -35,7 +37,7 @@ export function createBackgroundService(context: BackgroundContext): BackgroundS
 
   // Android sets the flag on the current Activity, which may be replaced in the background.
   const updateKeepAwake = (): void =>
-    setScreenKeptAwake(transfers.activity.get().isBusy && appState.get() === "foreground");
+    setScreenKeptAwake(transferActivity.get().isBusy && appState.get() === "foreground");
 
   async function reconnectPeer(peerId: string): Promise<void> {
     const result = await sessions.connect({ kind: "peer", peerId });
@@ -44,7 +46,8 @@ export function createBackgroundService(context: BackgroundContext): BackgroundS
 
   const subscriptions = [
     notifyOfActivity(context),
-    transfers.activity.subscribe(updateKeepAwake),
+    transfers.activity.subscribe(transferActivity.set),
+    transferActivity.subscribe(updateKeepAwake),
     appState.subscribe(updateKeepAwake),
     sessions.onSessionClosed(({ session, reason }) => {
       if (appState.get() === "background" && INTERRUPTION_REASONS.includes(reason))
@@ -65,7 +68,7 @@ export function createBackgroundService(context: BackgroundContext): BackgroundS
       if (isDisposed) return;
       stopBackgroundExecution ??=
         backgroundExecution.kind === "foregroundService"
-          ? runForegroundService(context, backgroundExecution)
+          ? runForegroundService({ ...context, transferActivity }, backgroundExecution)
           : closeBeforeSuspension(context, backgroundExecution);
     },
     dispose() {

@@ -1,18 +1,24 @@
 import type { Unsubscribe } from "../common/emitter";
 import { PROGRESS_NOTIFICATION_INTERVAL_MS } from "../common/limits";
+import type { ReadableStore } from "../common/store";
 import { formatBytes } from "../i18n/format";
 import { i18n } from "../i18n/i18n";
 import type { ForegroundService, ForegroundServiceStatus } from "../platform/backgroundExecution";
+import type { TransferActivity } from "../transfers/transferTypes";
 import type { BackgroundContext } from "./backgroundContext";
+
+interface ForegroundServiceContext extends BackgroundContext {
+  transferActivity: ReadableStore<TransferActivity>;
+}
 
 type ServiceText = Pick<ForegroundServiceStatus, "title" | "body">;
 
 /** Returns null if nothing needs the service. The text names no device or file, as the lock screen shows it. */
-function describeActivity(context: BackgroundContext): ServiceText | null {
-  const { platform, sessions, transfers, calls, invitations } = context;
+function describeActivity(context: ForegroundServiceContext): ServiceText | null {
+  const { platform, sessions, transferActivity, calls, invitations } = context;
   const body = i18n.t("background.service.tapToOpen");
   const sessionCount = sessions.active.get().size;
-  if (transfers.activity.get().isBusy) return { title: i18n.t("background.service.transferring"), body };
+  if (transferActivity.get().isBusy) return { title: i18n.t("background.service.transferring"), body };
   if (calls.current.get()) return { title: i18n.t("background.service.inCall"), body };
   if (sessionCount > 0)
     return { title: i18n.t("background.service.connected", { count: sessionCount }), body };
@@ -26,16 +32,16 @@ function describeActivity(context: BackgroundContext): ServiceText | null {
 }
 
 function describeProgress({
-  transfers,
-}: BackgroundContext): Pick<ForegroundServiceStatus, "body" | "progressPercent"> | null {
-  const { sendingCount, receivingCount, transferredBytes, totalBytes } = transfers.activity.get();
+  transferActivity,
+}: ForegroundServiceContext): Pick<ForegroundServiceStatus, "body" | "progressPercent"> | null {
+  const { sendingCount, receivingCount, transferredBytes, totalBytes } = transferActivity.get();
   if (sendingCount + receivingCount === 0 || totalBytes === 0) return null;
   const percent = Math.floor((100 * transferredBytes) / totalBytes);
   const sizes = { done: formatBytes(transferredBytes), total: formatBytes(totalBytes) };
   return { body: i18n.t("background.service.progress", { percent, ...sizes }), progressPercent: percent };
 }
 
-function getServiceStatus(context: BackgroundContext): ForegroundServiceStatus | null {
+function getServiceStatus(context: ForegroundServiceContext): ForegroundServiceStatus | null {
   const text = describeActivity(context);
   if (!text) return null;
   const call = context.calls.current.get();
@@ -43,7 +49,7 @@ function getServiceStatus(context: BackgroundContext): ForegroundServiceStatus |
     ...text,
     progressPercent: null,
     ...describeProgress(context),
-    holdsLocks: context.transfers.activity.get().isBusy || call !== null,
+    holdsLocks: context.transferActivity.get().isBusy || call !== null,
     usesMicrophone: call !== null && !(call.direction === "incoming" && call.state === "ringing"),
   };
 }
@@ -57,8 +63,11 @@ function differsOnlyInProgress(first: ForegroundServiceStatus, second: Foregroun
 }
 
 /** Android: runs `service` while invitations are on or a session exists, until the returned function is called. */
-export function runForegroundService(context: BackgroundContext, service: ForegroundService): Unsubscribe {
-  const { platform, sessions, transfers, calls, invitations } = context;
+export function runForegroundService(
+  context: ForegroundServiceContext,
+  service: ForegroundService,
+): Unsubscribe {
+  const { platform, sessions, transferActivity, calls, invitations } = context;
   let appliedStatus: ForegroundServiceStatus | null = null;
   let throttleTimer: ReturnType<typeof setTimeout> | null = null;
 
@@ -86,7 +95,7 @@ export function runForegroundService(context: BackgroundContext, service: Foregr
   const sources = [
     sessions.active,
     sessions.attempts,
-    transfers.activity,
+    transferActivity,
     calls.current,
     invitations.isEnabled,
     platform.lanMonitor,

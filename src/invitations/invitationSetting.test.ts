@@ -2,9 +2,9 @@ import { setImmediate } from "node:timers/promises";
 
 import { expect, it, vi } from "vitest";
 
-import type { PermissionStatus } from "../platform/permissions";
 import { createConnectedDevices, type TestDevice } from "../../test/support/testDevice";
 import { waitUntil } from "../../test/support/waitUntil";
+import type { PermissionStatus } from "../platform/permissions";
 
 /** Changes the permission as the user does, in the system's settings. */
 async function setNotificationStatus(device: TestDevice, status: PermissionStatus) {
