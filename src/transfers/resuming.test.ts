@@ -1,0 +1,360 @@
+import { randomBytes } from "node:crypto";
+import {
+  appendFileSync,
+  copyFileSync,
+  readFileSync,
+  rmSync,
+  truncateSync,
+  utimesSync,
+  writeFileSync,
+} from "node:fs";
+
+import { describe, expect, test, vi } from "vitest";
+
+import { installFakeClock } from "../../test/support/fakeClock";
+import { connectDevices, waitForRequest } from "../../test/support/testDevice";
+import {
+  acceptNextOffer,
+  CHUNK,
+  createSource,
+  createTransferPair,
+  getBatch,
+  hashOutputFiles,
+  hashSources,
+  listPartialFiles,
+  listTransfers,
+  retryWithReconnect,
+  startTransfer,
+  waitForBoth,
+  waitForOffer,
+  waitForState,
+} from "../../test/support/transferHelpers";
+import { waitUntil } from "../../test/support/waitUntil";
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+function overwriteFile(uri: string, sizeBytes: number) {
+  writeFileSync(uri, randomBytes(sizeBytes));
+  utimesSync(uri, 1, 1);
+}
+
+/** Drops the connection after 12 of a file's 20 chunks. */
+async function dropAtSixtyPercent() {
+  const pair = await createTransferPair();
+  const source = createSource("video.mp4", 20 * CHUNK);
+  const batchId = await pair.pauseAfterChunks([source], 12);
+  pair.getSenderSocket().drop();
+  return { ...pair, source, batchId };
+}
+
+describe("after a drop", () => {
+  test("both sides fail as connectionLost and count one interrupted batch", async () => {
+    const { sender, receiver } = await dropAtSixtyPercent();
+
+    const expected = { state: "failed", stopReason: "connectionLost", canRetry: true, failedCount: 1 };
+    expect([getBatch(sender, receiver), getBatch(receiver, sender)]).toMatchObject([expected, expected]);
+    expect(receiver.transfers.activity.get()).toMatchObject({ isBusy: false, interruptedCount: 1 });
+  });
+
+  test.each(["sender", "receiver"])(
+    "a restart and Retry on the %s sends only the 8 remaining chunks of 20",
+    async (side) => {
+      const pair = await dropAtSixtyPercent();
+      const [sender, receiver] = [await pair.sender.restart(), await pair.receiver.restart()];
+
+      await (side === "sender" ? retryWithReconnect(sender, receiver) : retryWithReconnect(receiver, sender));
+      await waitForBoth(sender, receiver, "done");
+
+      expect(pair.countSentChunks()).toBe(8);
+      expect(hashOutputFiles(receiver)).toEqual(hashSources([pair.source]));
+    },
+  );
+
+  test("a restart keeps the receiver's progress on display", async () => {
+    const pair = await dropAtSixtyPercent();
+
+    const receiver = await pair.receiver.restart();
+
+    expect(getBatch(receiver, pair.sender)).toMatchObject({ state: "failed", transferredBytes: 12 * CHUNK });
+  });
+
+  test("retrying a batch sends only the missing files", async () => {
+    const { sender, receiver, pauseAfterChunks, getSenderSocket, countSentChunks } =
+      await createTransferPair();
+    const sources = ["a", "b", "c"].map((name) => createSource(name, 8 * CHUNK));
+    await pauseAfterChunks(sources, 20);
+    getSenderSocket().drop();
+
+    await retryWithReconnect(sender, receiver);
+    await waitForBoth(sender, receiver, "done");
+
+    expect(countSentChunks()).toBe(4);
+    expect(hashOutputFiles(receiver)).toEqual(hashSources(sources));
+  });
+
+  test("both sides may retry everything that was interrupted at the same time", async () => {
+    const { sender, receiver, source, countSentChunks } = await dropAtSixtyPercent();
+    await connectDevices(sender, receiver);
+
+    await Promise.all([
+      sender.transfers.retryInterrupted(receiver.id),
+      receiver.transfers.retryInterrupted(sender.id),
+    ]);
+    await waitForBoth(sender, receiver, "done");
+
+    expect(countSentChunks()).toBe(8);
+    expect(hashOutputFiles(receiver)).toEqual(hashSources([source]));
+  });
+
+  test("Retry resolves to false if the connection is declined", async () => {
+    const { sender, receiver, batchId } = await dropAtSixtyPercent();
+
+    const retry = sender.transfers.retryBatch(batchId);
+    receiver.sessions.answerRequest((await waitForRequest(sender, receiver)).id, "decline");
+
+    expect(await retry).toBe(false);
+  });
+
+  test("a flipped byte in the resumed prefix fails the check, leaves no file, and Retry starts from zero", async () => {
+    const { sender, receiver, source, batchId, countSentChunks } = await dropAtSixtyPercent();
+    const [partialPath = ""] = listPartialFiles(receiver);
+    writeFileSync(
+      partialPath,
+      readFileSync(partialPath).map((byte, index) => (index === 7 ? ~byte : byte)),
+    );
+
+    await retryWithReconnect(sender, receiver);
+    await waitUntil(() => getBatch(receiver, sender)?.stopReason === "integrityFailed");
+    expect(getBatch(sender, receiver)).toMatchObject({ stopReason: "integrityFailed", transferredBytes: 0 });
+    expect([listPartialFiles(receiver), hashOutputFiles(receiver)]).toEqual([[], {}]);
+
+    await sender.transfers.retryBatch(batchId);
+    await waitForBoth(sender, receiver, "done");
+    expect(countSentChunks()).toBe(8 + 20);
+    expect(hashOutputFiles(receiver)).toEqual(hashSources([source]));
+  });
+
+  test("a truncated partial file resumes from its last whole chunk", async () => {
+    const { sender, receiver, source, countSentChunks } = await dropAtSixtyPercent();
+    truncateSync(listPartialFiles(receiver)[0] ?? "", 5 * CHUNK + 10);
+
+    await retryWithReconnect(sender, receiver);
+    await waitForBoth(sender, receiver, "done");
+
+    expect(countSentChunks()).toBe(15);
+    expect(hashOutputFiles(receiver)).toEqual(hashSources([source]));
+  });
+
+  test.each([
+    [6, 1],
+    [7, 0],
+  ])("after %i days, %i partial files remain", async (dayCount, expectedCount) => {
+    const pair = await dropAtSixtyPercent();
+    installFakeClock();
+    vi.setSystemTime(Date.now() + dayCount * DAY_MS);
+
+    const receiver = await pair.receiver.restart();
+
+    expect(listPartialFiles(receiver)).toHaveLength(expectedCount);
+  });
+});
+
+describe("a source that changes", () => {
+  test("is sent from the start if it has new content of the same size", async () => {
+    const { sender, receiver, source, countSentChunks } = await dropAtSixtyPercent();
+    overwriteFile(source.uri, 20 * CHUNK);
+
+    await retryWithReconnect(sender, receiver);
+    await waitForBoth(sender, receiver, "done");
+
+    expect(countSentChunks()).toBe(20);
+    expect(hashOutputFiles(receiver)).toEqual(hashSources([source]));
+  });
+
+  test.each([
+    ["is overwritten", "sourceChanged", (uri: string) => overwriteFile(uri, 4 * CHUNK)],
+    ["shrinks", "sourceChanged", (uri: string) => truncateSync(uri, 2 * CHUNK)],
+    ["vanishes", "sourceMissing", (uri: string) => rmSync(uri)],
+  ])("fails and leaves no file if it %s after hashing", async (_change, stopReason, changeSource) => {
+    const { sender, receiver } = await createTransferPair();
+    const source = createSource("a.bin", 4 * CHUNK);
+    sender.transfers.send([receiver.id], [source]);
+    await waitForOffer(receiver);
+
+    changeSource(source.uri);
+    await acceptNextOffer(receiver);
+    const { sent } = await waitForBoth(sender, receiver, "failed");
+
+    expect(sent.stopReason).toBe(stopReason);
+    expect([listPartialFiles(receiver), hashOutputFiles(receiver)]).toEqual([[], {}]);
+  });
+
+  test("becomes a new offer on Retry if its size differs", async () => {
+    const { sender, receiver, source, batchId } = await dropAtSixtyPercent();
+    appendFileSync(source.uri, "more");
+    await retryWithReconnect(sender, receiver);
+    await waitUntil(() => getBatch(sender, receiver)?.stopReason === "sourceChanged");
+
+    await sender.transfers.retryBatch(batchId);
+    await acceptNextOffer(receiver);
+    await waitForBoth(sender, receiver, "done");
+
+    expect(hashOutputFiles(receiver)).toEqual(hashSources([source]));
+  });
+
+  test("does not hold up the other files if it is missing", async () => {
+    const { sender, receiver } = await createTransferPair();
+    const source = createSource("b.txt", 5);
+
+    await startTransfer(sender, receiver, [{ uri: "/missing/file", name: "a.txt", sizeBytes: 5 }, source]);
+    const { sent, received } = await waitForBoth(sender, receiver, "failed");
+
+    const expected = { stopReason: "sourceMissing", doneCount: 1, failedCount: 1 };
+    expect([sent, received]).toMatchObject([expected, expected]);
+    expect(hashOutputFiles(receiver)).toEqual(hashSources([source]));
+  });
+
+  test("resumes from a replacement with the same content", async () => {
+    const { sender, receiver, source, batchId, countSentChunks } = await dropAtSixtyPercent();
+    const replacement = createSource("video.mp4", 0);
+    copyFileSync(source.uri, replacement.uri);
+    rmSync(source.uri);
+    await retryWithReconnect(sender, receiver);
+    await waitUntil(() => getBatch(sender, receiver)?.stopReason === "sourceMissing");
+
+    await sender.transfers.replaceSource(listTransfers(sender, batchId)[0]?.id ?? "", replacement);
+    await waitForBoth(sender, receiver, "done");
+
+    expect(countSentChunks()).toBe(8);
+    expect(hashOutputFiles(receiver)).toEqual(hashSources([replacement]));
+  });
+});
+
+describe("storage", () => {
+  test("refuses an offer that does not fit beside another accepted transfer, without a prompt", async () => {
+    const { sender, receiver, pauseAfterChunks } = await createTransferPair({
+      receiver: () => ({ getFreeBytes: () => 30 * CHUNK }),
+    });
+    await pauseAfterChunks([createSource("first", 20 * CHUNK)], 1);
+
+    sender.transfers.send([receiver.id], [createSource("second", 12 * CHUNK)]);
+    const { sent, received } = await waitForBoth(sender, receiver, "failed");
+
+    expect([sent.stopReason, received.stopReason]).toEqual(["notEnoughStorage", "notEnoughStorage"]);
+    expect(receiver.transfers.offers.get()).toEqual([]);
+  });
+
+  test("receives a refused offer on the receiver's Retry once space is freed", async () => {
+    let freeBytes = 0;
+    const { sender, receiver } = await createTransferPair({
+      receiver: () => ({ getFreeBytes: () => freeBytes }),
+    });
+    const source = createSource("a.bin", CHUNK);
+    sender.transfers.send([receiver.id], [source]);
+    const { received } = await waitForBoth(sender, receiver, "failed");
+
+    freeBytes = CHUNK;
+    await receiver.transfers.retryBatch(received.id);
+    await waitForBoth(sender, receiver, "done");
+
+    expect(hashOutputFiles(receiver)).toEqual(hashSources([source]));
+  });
+
+  test("fails on both sides when the disk fills midway, and Retry resumes once space is freed", async () => {
+    let capacityBytes = 12 * CHUNK;
+    const writeOffsets: number[] = [];
+    const { sender, receiver } = await createTransferPair({
+      receiver: (fileSystem) => ({
+        openFile(uri, mode) {
+          const handle = fileSystem.openFile(uri, mode);
+          return {
+            ...handle,
+            async write(offset, bytes) {
+              if (offset >= capacityBytes) throw new Error("ENOSPC: no space left on device");
+              writeOffsets.push(offset);
+              return handle.write(offset, bytes);
+            },
+          };
+        },
+      }),
+    });
+    const source = createSource("a.bin", 20 * CHUNK);
+    const batchId = await startTransfer(sender, receiver, [source]);
+    const { sent, received } = await waitForBoth(sender, receiver, "failed");
+
+    capacityBytes = Infinity;
+    await sender.transfers.retryBatch(batchId);
+    await waitForBoth(sender, receiver, "done");
+
+    expect([sent.stopReason, received.stopReason]).toEqual(["notEnoughStorage", "notEnoughStorage"]);
+    expect(writeOffsets).toHaveLength(20);
+    expect(hashOutputFiles(receiver)).toEqual(hashSources([source]));
+  });
+});
+
+describe("cancelling", () => {
+  async function cancelMidway(side: "sender" | "receiver") {
+    const pair = await createTransferPair();
+    const { sender, receiver } = pair;
+    const source = createSource("a.bin", 20 * CHUNK);
+    await pair.pauseAfterChunks([source], 4);
+    const [device, peer] = side === "sender" ? [sender, receiver] : [receiver, sender];
+    device.transfers.cancelBatch(getBatch(device, peer)?.id ?? "");
+    return { ...pair, source, ...(await waitForBoth(sender, receiver, "cancelled")) };
+  }
+
+  test.each([
+    ["sender", ["cancelledLocally", "cancelledByPeer"]],
+    ["receiver", ["cancelledByPeer", "cancelledLocally"]],
+  ] as const)("on the %s stops both sides and deletes the partial file", async (side, expectedReasons) => {
+    const { receiver, sent, received } = await cancelMidway(side);
+
+    expect([sent.stopReason, received.stopReason]).toEqual(expectedReasons);
+    expect(listPartialFiles(receiver)).toEqual([]);
+  });
+
+  test.each(["sender", "receiver"] as const)("on the %s is undone by its own Retry", async (side) => {
+    const { sender, receiver, source, sent, received } = await cancelMidway(side);
+
+    await (side === "sender"
+      ? sender.transfers.retryBatch(sent.id)
+      : receiver.transfers.retryBatch(received.id));
+    await waitForBoth(sender, receiver, "done");
+
+    expect(hashOutputFiles(receiver)).toEqual(hashSources([source]));
+  });
+
+  test("on the receiver makes the sender's Retry a new offer", async () => {
+    const { sender, receiver, source, sent } = await cancelMidway("receiver");
+
+    await sender.transfers.retryBatch(sent.id);
+    await acceptNextOffer(receiver);
+    await waitForBoth(sender, receiver, "done");
+
+    expect(hashOutputFiles(receiver)).toEqual(hashSources([source]));
+  });
+
+  test("on the sender while disconnected cannot be undone by the receiver", async () => {
+    const { sender, receiver, batchId, countSentChunks } = await dropAtSixtyPercent();
+    sender.transfers.cancelBatch(batchId);
+
+    await retryWithReconnect(receiver, sender);
+
+    expect(await waitForState(receiver, sender, "cancelled")).toMatchObject({ canRetry: false });
+    expect(countSentChunks()).toBe(0);
+  });
+
+  test.each(["sender", "receiver"] as const)("one file on the %s lets the others finish", async (side) => {
+    const { sender, receiver } = await createTransferPair();
+    const keptSource = createSource("kept", CHUNK);
+    await startTransfer(sender, receiver, [createSource("cancelled", 20 * CHUNK), keptSource]);
+
+    const [device, peer] = side === "sender" ? [sender, receiver] : [receiver, sender];
+    device.transfers.cancelTransfer(listTransfers(device, getBatch(device, peer)?.id ?? "")[0]?.id ?? "");
+    const { sent, received } = await waitForBoth(sender, receiver, "cancelled");
+
+    const expected = { doneCount: 1, cancelledCount: 1 };
+    expect([sent, received]).toMatchObject([expected, expected]);
+    expect([listPartialFiles(receiver), hashOutputFiles(receiver)]).toEqual([[], hashSources([keptSource])]);
+  });
+});
