@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
+import { setImmediate } from "node:timers/promises";
 
 import type { FileHandle, FileSystem } from "../../../src/platform/fileSystem";
 
@@ -22,11 +23,30 @@ function openFile(filePath: string, mode: "read" | "write"): FileHandle {
   };
 }
 
-async function hashFile(filePath: string): Promise<string> {
+/** Reads the next block on the thread pool while it hashes the current one. */
+async function hashLargeFile(filePath: string): Promise<string> {
   const hash = createHash("sha256");
-  for await (const bytes of fs.createReadStream(filePath, { highWaterMark: HASH_READ_BYTES }))
-    hash.update(bytes);
+  const file = await fs.promises.open(filePath);
+  try {
+    let block = await file.read(Buffer.allocUnsafeSlow(HASH_READ_BYTES));
+    let spareBuffer = Buffer.allocUnsafeSlow(HASH_READ_BYTES);
+    while (block.bytesRead > 0) {
+      const nextBlock = file.read(spareBuffer);
+      hash.update(block.buffer.subarray(0, block.bytesRead));
+      spareBuffer = block.buffer;
+      block = await nextBlock;
+    }
+  } finally {
+    await file.close();
+  }
   return hash.digest("hex");
+}
+
+async function hashFile(filePath: string): Promise<string> {
+  // As on a phone, the result arrives in a later task.
+  await setImmediate();
+  if (fs.statSync(filePath).size > HASH_READ_BYTES) return hashLargeFile(filePath);
+  return createHash("sha256").update(fs.readFileSync(filePath)).digest("hex");
 }
 
 export function createNodeFileSystem(
