@@ -3,6 +3,7 @@ import type { CallMedia, MediaConnection, MediaOptions } from "../../../src/plat
 
 const LOOPBACK_ADDRESS = "127.0.0.1";
 const CANDIDATE_ADDRESS_INDEX = 4;
+const LOOPBACK_FLAGS = "--allow-loopback-in-peer-connection --disable-features=WebRtcHideLocalIpsWithMdns";
 
 export interface BrowserCallMedia extends CallMedia {
   /** The open connection, for its statistics. */
@@ -59,6 +60,10 @@ export function createBrowserCallMedia(isDemoDevice: boolean): BrowserCallMedia 
       const gathered = event.candidate?.candidate ?? "";
       const candidate = translateCandidate(gathered, LOOPBACK_ADDRESS, options.localAddress);
       if (candidate) options.onCandidate(candidate);
+      const isGatheringComplete = event.candidate === null;
+      if (isGatheringComplete && !peerConnection.localDescription?.sdp.includes(` ${LOOPBACK_ADDRESS} `)) {
+        console.warn(`The browser gathered no loopback candidate. Start Chromium with ${LOOPBACK_FLAGS}`);
+      }
     };
     peerConnection.onconnectionstatechange = () => {
       const state = MEDIA_STATES[peerConnection.connectionState];

@@ -1,5 +1,4 @@
 import { MicrophoneSlashIcon } from "phosphor-react-native/src/icons/MicrophoneSlash";
-import { PhoneDisconnectIcon } from "phosphor-react-native/src/icons/PhoneDisconnect";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -16,6 +15,7 @@ import { createThemedStyles, useTheme } from "../../ui/useTheme";
 import { isAwaitingAnswer } from "../callStateMachine";
 import { CallStatusText } from "./CallStatusText";
 import { HaloAvatar } from "./HaloAvatar";
+import { HangUpIcon } from "./HangUpIcon";
 import { useVisibleCallPeerId } from "./useVisibleCallPeerId";
 
 /** The minimised call in the Session screen, where a floating button would cover messages or the composer. */
@@ -49,7 +49,7 @@ export function CallBar(): ReactNode {
         <CallStatusText call={call} variant="secondaryStrong" maxFontSizeMultiplier={1.5} />
       </ScalePressable>
       <IconButton
-        icon={PhoneDisconnectIcon}
+        icon={HangUpIcon}
         label={t("calls.hangUp")}
         variant="danger"
         weight="fill"

@@ -1,7 +1,6 @@
 import { MicrophoneIcon } from "phosphor-react-native/src/icons/Microphone";
 import { MicrophoneSlashIcon } from "phosphor-react-native/src/icons/MicrophoneSlash";
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
-import { PhoneDisconnectIcon } from "phosphor-react-native/src/icons/PhoneDisconnect";
 import { PlayIcon } from "phosphor-react-native/src/icons/Play";
 import { SpeakerHighIcon } from "phosphor-react-native/src/icons/SpeakerHigh";
 import { SpeakerLowIcon } from "phosphor-react-native/src/icons/SpeakerLow";
@@ -15,6 +14,7 @@ import { SPACING } from "../../ui/theme";
 import { useServices } from "../../ui/useServices";
 import { isAwaitingAnswer } from "../callStateMachine";
 import type { Call } from "../callTypes";
+import { HangUpIcon } from "./HangUpIcon";
 import { useAnswerCall } from "./useAnswerCall";
 
 const CONTROL_DIAMETER = 56;
@@ -39,12 +39,7 @@ export function CallControls({ call }: { call: Call }): ReactNode {
   if (isAwaitingAnswer(call)) {
     return (
       <View style={[styles.row, styles.answerRow]}>
-        <CallControl
-          icon={PhoneDisconnectIcon}
-          label={t("common.decline")}
-          variant="danger"
-          onPress={calls.hangUp}
-        />
+        <CallControl icon={HangUpIcon} label={t("common.decline")} variant="danger" onPress={calls.hangUp} />
         <CallControl icon={PhoneIcon} label={t("calls.answer")} variant="success" onPress={answerCall} />
       </View>
     );
@@ -61,18 +56,14 @@ export function CallControls({ call }: { call: Call }): ReactNode {
           onPress={() => calls.setMuted(!isMuted)}
         />
       )}
+      {/* In the middle, so that a double tap on Answer does not hang up. */}
+      <CallControl icon={HangUpIcon} label={t("calls.hangUp")} variant="danger" onPress={calls.hangUp} />
       <CallControl
         icon={isSpeakerOn ? SpeakerHighIcon : SpeakerLowIcon}
         label={t(isSpeakerOn ? "calls.turnSpeakerOff" : "calls.turnSpeakerOn")}
         caption={t("calls.speaker")}
         variant={isSpeakerOn ? "primary" : "neutral"}
         onPress={() => calls.setSpeakerOn(!isSpeakerOn)}
-      />
-      <CallControl
-        icon={PhoneDisconnectIcon}
-        label={t("calls.hangUp")}
-        variant="danger"
-        onPress={calls.hangUp}
       />
     </View>
   );

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Peer } from "../../peers/peer";
@@ -45,9 +45,7 @@ export function CallSegment({ peerId, onSendVoiceNote }: CallSegmentProps): Reac
   }
   return (
     <View style={[styles.call, { paddingBottom: bottomPadding }]}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.tileContainer}>
-        <CallTile call={call} peer={peer} />
-      </ScrollView>
+      <CallTile call={call} peer={peer} />
       <CallControls call={call} />
     </View>
   );
@@ -89,7 +87,6 @@ function RecentCallList({ peer, bottomPadding, onSendVoiceNote }: RecentCallList
 
 const styles = StyleSheet.create({
   call: { flex: 1, gap: SPACING.lg, paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg },
-  tileContainer: { flexGrow: 1 },
   header: {
     gap: SPACING.md,
     paddingTop: SPACING.xs,

@@ -1,7 +1,7 @@
 import { MicrophoneSlashIcon } from "phosphor-react-native/src/icons/MicrophoneSlash";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
 
 import type { Peer } from "../../peers/peer";
@@ -14,37 +14,47 @@ import type { Call } from "../callTypes";
 import { CallStatusText } from "./CallStatusText";
 import { HaloAvatar } from "./HaloAvatar";
 
-const MAX_AVATAR_SIZE = 144;
-const AVATAR_SHARE_OF_WINDOW_HEIGHT = 0.17;
+const MAX_AVATAR_SIZE = 160;
+/** Leaves room for the halo. */
+const AVATAR_SHARE_OF_HEIGHT = 0.66;
+
+/** Darkens a "#rrggbb" colour. Squaring each channel keeps a pastel from turning grey. */
+function createShade(hexColor: string, brightness: number): string {
+  const channels = [1, 3, 5].map((offset) => parseInt(hexColor.slice(offset, offset + 2), 16));
+  return `rgb(${channels.map((channel) => Math.round((channel ** 2 / 255) * brightness)).join(", ")})`;
+}
 
 /** The tile is dark in both colour schemes, so that its text keeps its contrast on every avatar colour. */
 export function CallTile({ call, peer }: { call: Call; peer: Peer }): ReactNode {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
-  const { background, text } = THEMES.dark.colors;
+  const [portraitHeight, setPortraitHeight] = useState(0);
+  const avatarSize = Math.min(MAX_AVATAR_SIZE, Math.round(portraitHeight * AVATAR_SHARE_OF_HEIGHT));
   const avatarColor = getAvatarColor(peer.fingerprint);
   return (
     <ThemeContext value={THEMES.dark}>
-      <View style={[styles.tile, { backgroundColor: background }]}>
+      <View style={styles.tile}>
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill} aria-hidden>
           <Defs>
-            <RadialGradient id="callTileGlow" cx="50%" cy="42%" r="62%">
-              <Stop offset="0" stopColor={avatarColor} stopOpacity={0.62} />
-              <Stop offset="1" stopColor={avatarColor} stopOpacity={0.2} />
+            <RadialGradient id="callTileGlow" cx="50%" cy="40%" r="56%">
+              <Stop offset="0" stopColor={createShade(avatarColor, 0.66)} />
+              <Stop offset="1" stopColor={createShade(avatarColor, 0.22)} />
             </RadialGradient>
           </Defs>
           <Rect width="100%" height="100%" fill="url(#callTileGlow)" />
         </Svg>
-        <View style={styles.portrait}>
+        <View
+          style={styles.portrait}
+          onLayout={({ nativeEvent }) => setPortraitHeight(nativeEvent.layout.height)}
+        >
           <HaloAvatar
             fingerprint={peer.fingerprint}
-            size={Math.min(MAX_AVATAR_SIZE, Math.round(height * AVATAR_SHARE_OF_WINDOW_HEIGHT))}
-            haloColor={text}
+            size={avatarSize}
+            haloColor={THEMES.dark.colors.text}
             isRinging={call.state === "ringing"}
           />
         </View>
         <View style={styles.caption}>
-          <Text variant="headline" role="heading" isCentered numberOfLines={2}>
+          <Text variant="headline" role="heading" isCentered numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {peer.displayName}
           </Text>
           <CallStatusText call={call} variant="title" isCentered />
@@ -60,8 +70,8 @@ export function CallTile({ call, peer }: { call: Call; peer: Peer }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, overflow: "hidden", borderRadius: RADII.sheet },
-  portrait: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingVertical: SPACING.xl },
+  tile: { flex: 1, overflow: "hidden", borderRadius: RADII.sheet },
+  portrait: { flex: 1, alignItems: "center", justifyContent: "center" },
   caption: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
   mutedChip: { position: "absolute", top: SPACING.lg, right: SPACING.lg },
 });

@@ -1,6 +1,5 @@
 import { Portal } from "@gorhom/portal";
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
-import { PhoneDisconnectIcon } from "phosphor-react-native/src/icons/PhoneDisconnect";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
@@ -8,15 +7,14 @@ import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Peer } from "../../peers/peer";
-import { IconButton } from "../../ui/IconButton";
+import { Button } from "../../ui/Button";
 import { Text } from "../../ui/Text";
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from "../../ui/theme";
 import { useServices } from "../../ui/useServices";
 import { createThemedStyles, useTheme } from "../../ui/useTheme";
 import { HaloAvatar } from "./HaloAvatar";
+import { HangUpIcon } from "./HangUpIcon";
 import { useAnswerCall } from "./useAnswerCall";
-
-const BUTTON_DIAMETER = 48;
 
 /** A portal, so that it also appears over a sheet that is already open. */
 export function IncomingCallCard({ peer }: { peer: Peer }): ReactNode {
@@ -32,10 +30,10 @@ export function IncomingCallCard({ peer }: { peer: Peer }): ReactNode {
 
   return (
     <Portal>
-      <View style={[styles.host, { top: insets.top + SPACING.sm }]}>
+      <View key="incomingCall" style={[styles.host, { top: insets.top + SPACING.sm }]}>
         <Animated.View entering={FadeInUp} role="alert" aria-label={label} style={styles.card}>
           <View style={styles.caller}>
-            <HaloAvatar fingerprint={peer.fingerprint} size={48} haloColor={tones.success.solid} isRinging />
+            <HaloAvatar fingerprint={peer.fingerprint} size={56} haloColor={tones.success.solid} isRinging />
             <View style={styles.text}>
               <Text variant="title" numberOfLines={2}>
                 {peer.displayName}
@@ -45,29 +43,29 @@ export function IncomingCallCard({ peer }: { peer: Peer }): ReactNode {
               </Text>
             </View>
           </View>
-          <IconButton
-            icon={PhoneDisconnectIcon}
-            label={t("common.decline")}
-            variant="danger"
-            weight="fill"
-            diameter={BUTTON_DIAMETER}
-            onPress={calls.hangUp}
-          />
-          <IconButton
-            icon={PhoneIcon}
-            label={t("calls.answer")}
-            variant="success"
-            weight="fill"
-            diameter={BUTTON_DIAMETER}
-            onPress={answerCall}
-          />
+          <View style={styles.buttons}>
+            <Button
+              icon={HangUpIcon}
+              label={t("common.decline")}
+              variant="danger"
+              style={styles.button}
+              onPress={calls.hangUp}
+            />
+            <Button
+              icon={PhoneIcon}
+              label={t("calls.answer")}
+              variant="success"
+              style={styles.button}
+              onPress={answerCall}
+            />
+          </View>
         </Animated.View>
       </View>
     </Portal>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, tones }) => ({
   host: {
     position: "absolute",
     left: SPACING.sm,
@@ -78,16 +76,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     width: "100%",
     maxWidth: MAX_CONTENT_WIDTH,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
+    gap: SPACING.lg,
     padding: SPACING.lg,
     borderRadius: RADII.sheet,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: tones.success.border,
     backgroundColor: colors.surface,
     boxShadow: "0 12px 32px rgba(0, 0, 0, 0.3)",
   },
-  caller: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  caller: { flexDirection: "row", alignItems: "center", gap: SPACING.lg },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  button: { flexGrow: 1 },
   text: { flex: 1 },
 }));

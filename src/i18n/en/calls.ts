@@ -36,7 +36,7 @@ export const calls = {
     unanswered: { title: "No answer", message: "{{name}} didn’t pick up." },
     mediaFailed: {
       title: "Couldn’t connect the call",
-      message: "This network doesn’t let call audio through. Chat and voice notes still work.",
+      message: "This network may be blocking call audio. Chat and voice notes still work.",
     },
     mediaLost: {
       title: "Call dropped",
