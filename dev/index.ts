@@ -24,6 +24,14 @@ const platform = createPreviewPlatform({
   isIos: query.get("os") === "ios",
 });
 
+// `?keyStoreFailures=N` fails the key store's first N reads, to show the start-up error screen.
+const { secureStore } = platform;
+let failingReadCount = Number(query.get("keyStoreFailures"));
+platform.secureStore = {
+  ...secureStore,
+  read: (key) => (failingReadCount-- > 0 ? Promise.reject(new Error("Locked")) : secureStore.read(key)),
+};
+
 startFileServer();
 globalThis.preview = createPreviewControls(
   platform,
