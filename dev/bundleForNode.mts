@@ -17,6 +17,8 @@ export async function bundleForNode(entryPoint: string): Promise<string> {
     bundle: true,
     platform: "node",
     format: "cjs",
+    // The benchmarks bundle their child processes, and esbuild cannot be bundled.
+    external: ["esbuild"],
   });
   renameSync(temporaryPath, bundlePath);
   return bundlePath;

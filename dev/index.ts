@@ -15,6 +15,15 @@ Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeEle
 document.head.append(
   Object.assign(document.createElement("style"), { textContent: "textarea { field-sizing: content }" }),
 );
+// A browser scrolls a clipping view to reveal a focused element, which displaces a sheet. A phone does not.
+document.addEventListener(
+  "scroll",
+  ({ target }) => {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === "hidden")
+      target.scrollTop = 0;
+  },
+  true,
+);
 
 const query = new URLSearchParams(location.search);
 const hasDemo = query.get("demo") !== "off";

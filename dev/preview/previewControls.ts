@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { i18n } from "../../src/i18n/i18n";
 import type { Startup } from "../../src/shell/startup";
 import type { PreviewPlatform } from "./createPreviewPlatform";
+import { chatDemo } from "./demo/chat";
 import * as samples from "./demo/sampleFiles";
 import { connectDevices, createDemoDevice, dialDevice, type DemoDevice } from "./demoDevice";
 
@@ -17,6 +18,7 @@ export interface PreviewControls {
   dialDevice: typeof dialDevice;
   connectDevices: typeof connectDevices;
   samples: typeof samples;
+  chatDemo: typeof chatDemo;
   router: typeof router;
   i18n: typeof i18n;
 }
@@ -39,6 +41,7 @@ export function createPreviewControls(platform: PreviewPlatform, startup: Startu
     dialDevice,
     connectDevices,
     samples,
+    chatDemo,
     router,
     i18n,
   };

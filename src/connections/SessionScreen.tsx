@@ -49,7 +49,7 @@ export function SessionScreen(): ReactNode {
         <CallBar />
       </View>
       <DisconnectedBanner peer={peer} />
-      <SaveDeviceBanner peerId={peer.id} />
+      {segment !== "call" && <SaveDeviceBanner peerId={peer.id} />}
       <View style={styles.segment}>
         {segment === "chat" && <ChatSegment peerId={peer.id} isCallActive={isCallActive} />}
         {segment === "files" && <FilesSegment peerId={peer.id} />}
