@@ -110,7 +110,7 @@ describe("sending", () => {
     await completeFirstLaunch(page, "My phone");
     await clickButton(page, /^Send to Kitchen tablet/);
     await acceptConnection(page, TABLET);
-    await page.getByText("Waiting for Kitchen tablet to accept…").waitFor();
+    await page.getByText("Waiting for them to accept…").waitFor();
     await answerOffer(page, TABLET);
     await expectReceivedPaths(page, TABLET, ["a.txt"]);
   });

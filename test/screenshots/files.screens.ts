@@ -22,10 +22,17 @@ const DOCUMENTS = {
   "Tickets.zip": 910_000,
 };
 
+/** Saving the first device shows a toast, which would cover the header. */
+async function saveDevice(page: Page, peerId: string) {
+  await page.evaluate((id) => preview.phone.peers.saveDevice(id), peerId);
+  await page.getByRole("alert").waitFor();
+  await page.getByRole("alert").waitFor({ state: "detached" });
+}
+
 async function openFilesSegment(deviceName = TABLET) {
   const page = await openPhone();
   const peerId = await addConnectedDevice(page, deviceName);
-  await page.evaluate((id) => preview.phone.peers.saveDevice(id), peerId);
+  await saveDevice(page, peerId);
   await showSession(page, peerId, "files");
   return { page, peerId };
 }
@@ -97,6 +104,8 @@ it("receiving", async () => {
     TABLET,
   );
   await captureAfterText(page, "Retry to continue", "files-connection-lost");
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await captureScreen(page, "files-connection-lost-tablet");
 });
 
 it("sending", async () => {

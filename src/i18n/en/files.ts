@@ -31,7 +31,7 @@ export const files = {
   },
   status: {
     preparing: "Preparing…",
-    waiting: "Waiting for {{name}} to accept…",
+    waiting: "Waiting for them to accept…",
     waitingForConnection: "Sends once you’re connected",
     queued: "Queued",
     verifying: "Verifying…",
@@ -130,7 +130,7 @@ export const files = {
     completedAt: "{{day}}, {{time}}",
     directory: "In {{path}}",
     sha256: "SHA-256",
-    sha256Verified: "SHA-256 · Verified on both devices",
+    sha256Verified: "SHA-256 · Same on both devices",
   },
   received: {
     title: "Received files",

@@ -36,12 +36,13 @@ export function ShareScreen(): ReactNode {
   const { colors } = useTheme();
   const { sharing } = useServices();
   const navigation = useNavigation();
-  const currentShare = useStore(sharing.current);
+  const shareStore = sharing.current;
+  const currentShare = useStore(shareStore);
 
   // The last share stays on screen while the screen slides away.
   const [share, setShare] = useState(currentShare);
   if (currentShare !== null && currentShare !== share) setShare(currentShare);
-  useFocusEffect(useCallback(() => setShare(sharing.current.get()), [sharing]));
+  useFocusEffect(useCallback(() => setShare(shareStore.get()), [shareStore]));
 
   useEffect(() => {
     const unsubscribe = navigation.addListener("removed", sharing.discard);

@@ -18,7 +18,7 @@ import { RowButton } from "./RowButton";
 import { FailureFooter, ProgressFooter } from "./RowFooters";
 import { StatusLine } from "./StatusLine";
 import { TransferRow } from "./TransferRow";
-import { formatSelectionTitle, isRunning } from "./transferText";
+import { formatSelectionTitle, hasProgressBar, isRunning } from "./transferText";
 
 export interface BatchRowProps {
   batchId: string;
@@ -58,7 +58,7 @@ export const BatchRow = memo(function BatchRow({
   const verifiedCount = t("files.status.filesOfTotal", { doneCount, count: fileCount });
   const isPartlyDone = !isRunning(state) && doneCount > 0 && doneCount < fileCount;
   const totalCount =
-    directoryName !== null && state !== "transferring" && t("files.fileCount", { count: fileCount });
+    directoryName !== null && !hasProgressBar(batch) && t("files.fileCount", { count: fileCount });
   const retryBatch = (): void => void runAction(() => transfers.retryBatch(batchId));
 
   return (
@@ -87,7 +87,7 @@ export const BatchRow = memo(function BatchRow({
         )
       }
       footer={
-        (state === "transferring" && (
+        (hasProgressBar(batch) && (
           <ProgressFooter key={batchId} name={name} progress={batch} detail={verifiedCount} />
         )) ||
         (state === "failed" && <FailureFooter name={name} item={batch} onRetry={retryBatch} />)

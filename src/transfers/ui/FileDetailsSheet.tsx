@@ -35,7 +35,6 @@ export interface FileDetailsSheetProps {
 
 export function FileDetailsSheet({ file, extraItem, onClose }: FileDetailsSheetProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { openFile, shareFile } = useFileCommands();
   const [filesToDelete, setFilesToDelete] = useState<StoredFile[]>([]);
   const storedFile = file?.isStored && file.uri !== null ? { ...file, uri: file.uri } : null;

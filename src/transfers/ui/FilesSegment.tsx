@@ -52,7 +52,7 @@ export function FilesSegment({ peerId }: { peerId: string }): ReactNode {
         const batch = transfers.getBatch(batchId).get();
         setBatchMenu(batch && { batch, files });
       }),
-    [runAction, transfers],
+    [runAction, transfers, setBatchMenu],
   );
 
   return (

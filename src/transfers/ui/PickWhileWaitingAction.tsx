@@ -56,6 +56,6 @@ export function PickWhileWaitingAction({ attempt }: { attempt: OutgoingAttempt }
 }
 
 const styles = StyleSheet.create({
-  action: { alignSelf: "stretch", gap: SPACING.sm },
+  action: { alignSelf: "stretch", gap: SPACING.sm, paddingBottom: SPACING.sm },
   selections: { marginHorizontal: -SPACING.lg },
 });

@@ -24,7 +24,7 @@ function useStateText(item: Transfer | Batch): string {
   if (state === "failed" || state === "cancelled") {
     return t(`files.stopReasons.${stopReason ?? "cancelledLocally"}`, { name });
   }
-  return state === "transferring" ? formatPercent(item) : t(`files.status.${state}`, { name });
+  return state === "transferring" ? formatPercent(item) : t(`files.status.${state}`);
 }
 
 /** The state and size of a file or a batch. `detail` follows the size. */
@@ -36,7 +36,7 @@ export function StatusLine({ item, detail }: { item: Transfer | Batch; detail?: 
   if (state !== "done" && state !== "failed") {
     return (
       <Text variant="secondary" color="muted" isTabular>
-        {joinFacts(stateText, size, detail)}
+        {state === "transferring" ? joinFacts(stateText, size) : joinFacts(size, detail, stateText)}
       </Text>
     );
   }

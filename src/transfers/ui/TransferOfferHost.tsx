@@ -80,7 +80,11 @@ function OfferForm({ offer, offerCount, onDecline }: OfferFormProps): ReactNode 
     await transfers.shouldSaveToGallery.set(!shouldSaveToGallery && (await requestGalleryPermission()));
   }
 
-  function acceptOffer(): void {
+  async function acceptOffer(): Promise<void> {
+    // The permission can have been withdrawn since the switch was turned on.
+    if (isAllMedia && shouldSaveToGallery && !(await requestGalleryPermission())) {
+      await transfers.shouldSaveToGallery.set(false);
+    }
     transfers.acceptOffer(offer.id, { shouldAcceptAll });
     platform.haptics.play("impact");
     openSession(offer.peerId, "files");

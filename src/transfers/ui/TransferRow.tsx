@@ -11,9 +11,9 @@ import { FileThumbnail } from "./FileThumbnail";
 import { RowButton } from "./RowButton";
 import { FailureFooter, ProgressFooter } from "./RowFooters";
 import { StatusLine } from "./StatusLine";
-import { isRunning } from "./transferText";
+import { hasProgressBar, isRunning } from "./transferText";
 import { useFileCommands } from "./useFileCommands";
-import { useSelectionAction } from "./useFilePicker";
+import { deleteTemporaryFiles, useSelectionAction } from "./useFilePicker";
 
 export interface TransferRowProps {
   transferId: string;
@@ -44,9 +44,8 @@ export const TransferRow = memo(function TransferRow({
   const retryTransfer = (): void => void runAction(() => transfers.retryTransfer(transferId));
   const pickSourceAgain = (): void =>
     void runSelectionAction(async () => {
-      const { pickers, fileSystem } = platform;
-      const [file, ...extraFiles] = await pickers.pickDocuments();
-      for (const { uri, isTemporary } of extraFiles) if (isTemporary) fileSystem.delete(uri);
+      const [file, ...extraFiles] = await platform.pickers.pickDocuments();
+      deleteTemporaryFiles(platform.fileSystem, extraFiles);
       if (file) await transfers.replaceSource(transferId, file);
     });
 
@@ -83,7 +82,7 @@ export const TransferRow = memo(function TransferRow({
         )
       }
       footer={
-        (state === "transferring" && <ProgressFooter key={transferId} name={name} progress={transfer} />) ||
+        (hasProgressBar(transfer) && <ProgressFooter key={transferId} name={name} progress={transfer} />) ||
         (hasFailureFooter && (
           <FailureFooter name={name} item={transfer} onRetry={retryTransfer} onPickAgain={pickSourceAgain} />
         ))

@@ -28,7 +28,7 @@ export function WaitingSelectionRow({ selection }: { selection: WaitingSelection
     >
       <FileName name={name} />
       <Text variant="secondary" color="muted">
-        {joinFacts(t("files.status.waitingForConnection"), formatBytes(selection.totalBytes))}
+        {joinFacts(formatBytes(selection.totalBytes), t("files.status.waitingForConnection"))}
       </Text>
     </FileRow>
   );

@@ -1,12 +1,24 @@
 import { formatBytes } from "../../i18n/format";
 import { i18n } from "../../i18n/i18n";
-import type { Progress, SelectionSummary, TransferActivity, TransferState } from "../transferTypes";
+import type {
+  Batch,
+  Progress,
+  SelectionSummary,
+  Transfer,
+  TransferActivity,
+  TransferState,
+} from "../transferTypes";
 
 const STOPPED_STATES: readonly TransferState[] = ["done", "failed", "cancelled"];
 const NAME_PARTS = /^(.+)(\.[^.\s]{1,10})$/s;
 
 export function isRunning(state: TransferState): boolean {
   return !STOPPED_STATES.includes(state);
+}
+
+/** Once bytes have moved, the bar stays until the end, so that the row keeps its height. */
+export function hasProgressBar({ state, transferredBytes }: Transfer | Batch): boolean {
+  return state === "transferring" || (isRunning(state) && transferredBytes > 0);
 }
 
 /** Joins independent facts into one line, and skips the absent ones. */

@@ -2,12 +2,17 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MAX_BATCH_FILE_COUNT, MAX_PATH_DEPTH } from "../../common/limits";
+import type { FileSystem } from "../../platform/fileSystem";
 import { showToast } from "../../ui/toastStore";
 import { useAction, type RunAction } from "../../ui/useAction";
 import { useServices } from "../../ui/useServices";
 import { SelectionError, type SourceFile } from "../transferTypes";
 
 export type PickerKind = "documents" | "media" | "directory";
+
+export function deleteTemporaryFiles(fileSystem: FileSystem, files: readonly SourceFile[]): void {
+  for (const { uri, isTemporary } of files) if (isTemporary) fileSystem.delete(uri);
+}
 
 /** Like `useAction`, and explains a `SelectionError`. */
 export function useSelectionAction(): RunAction {
@@ -53,7 +58,13 @@ export function useFilePicker(): FilePicker {
       setActiveKind(kind);
       await runSelectionAction(async () => {
         const files = await showPicker(kind);
-        if (files) sendFiles(files);
+        if (!files) return;
+        try {
+          sendFiles(files);
+        } catch (error) {
+          deleteTemporaryFiles(platform.fileSystem, files);
+          throw error;
+        }
       });
       setActiveKind(null);
     },
