@@ -152,12 +152,15 @@ export async function createTransferPair(
     getReceiverSocket: () => network.getSocket(receiver, sender),
     /** Counts the chunk frames written to the newest connection. */
     countSentChunks: () => getSenderSocket().sentFrames.filter(({ type }) => type === "chunk").length,
-    /** Starts a transfer, and loses every frame of the sender after `chunkCount` chunks. */
+    /** Starts a transfer, and loses its data after `chunkCount` chunks, until the next fileMeta. */
     async pauseAfterChunks(sources: readonly SourceFile[], chunkCount: number) {
       let deliveredCount = 0;
       let deliveredBytes = 0;
       getSenderSocket().interceptFrames((frame) => {
-        if (deliveredCount === chunkCount) return null;
+        if (deliveredCount === chunkCount) {
+          if (frame.type === "fileMeta") getSenderSocket().interceptFrames((laterFrame) => laterFrame);
+          return frame.type === "chunk" || frame.type === "fileDone" ? null : frame;
+        }
         if (frame.type !== "chunk") return frame;
         deliveredCount += 1;
         deliveredBytes += frame.payload.length - 4;
@@ -168,7 +171,6 @@ export async function createTransferPair(
         () =>
           deliveredCount === chunkCount && getBatch(receiver, sender)?.transferredBytes === deliveredBytes,
       );
-      getSenderSocket().interceptFrames((frame) => frame);
       return batchId;
     },
   };

@@ -31,7 +31,7 @@ function getWireKey(peerId: string, direction: Direction, wireId: string): strin
 export class BatchRegistry {
   readonly changeEvents = createEmitter();
   readonly settleEvents = createEmitter<BatchModel>();
-  readonly runningBatches = new Set<BatchModel>();
+  readonly startEvents = createEmitter<BatchModel>();
 
   private readonly storage: Storage;
   private readonly logger: Logger;
@@ -47,11 +47,8 @@ export class BatchRegistry {
     readPage: (batch, pageIndex) =>
       (this.isDisposed ? null : this.pageTable.get(formatTransferId(batch.id, pageIndex))) ?? [],
     onChanged: (batch) => this.markChanged(batch),
-    onStarted: (batch) => this.runningBatches.add(batch),
-    onSettled: (batch) => {
-      this.runningBatches.delete(batch);
-      this.settleEvents.emit(batch);
-    },
+    onStarted: this.startEvents.emit,
+    onSettled: this.settleEvents.emit,
   };
 
   constructor(storage: Storage, logger: Logger) {

@@ -50,7 +50,7 @@ function getBatchState(batch: BatchModel): TransferState {
 export class TransferViews {
   private readonly options: TransferViewOptions;
   private readonly stores = new DerivedStores(() => this.measureSpeeds());
-  private speedMeters = new Map<BatchModel, SpeedMeter>();
+  private readonly speedMeters = new Map<BatchModel, SpeedMeter>();
   private readonly transferIdLists = new WeakMap<BatchModel, readonly string[]>();
 
   readonly createFamily = this.stores.createFamily.bind(this.stores);
@@ -92,6 +92,12 @@ export class TransferViews {
   constructor(options: TransferViewOptions) {
     this.options = options;
     options.registry.changeEvents.subscribe(() => this.stores.markChanged());
+    options.registry.startEvents.subscribe((batch) => {
+      const meter = new SpeedMeter();
+      meter.addSample(Date.now(), batch.movedBytes);
+      this.speedMeters.set(batch, meter);
+    });
+    options.registry.settleEvents.subscribe((batch) => this.speedMeters.delete(batch));
     options.offers.subscribe(() => this.stores.markChanged());
   }
 
@@ -197,17 +203,11 @@ export class TransferViews {
   }
 
   private getSpeed(batch: BatchModel): number | null {
-    return batch.isRunning ? (this.speedMeters.get(batch)?.bytesPerSecond ?? null) : null;
+    return this.speedMeters.get(batch)?.bytesPerSecond ?? null;
   }
 
   /** Returns true while a speed is shown, so that it falls to null when the bytes stop. */
   private measureSpeeds(): boolean {
-    this.speedMeters = new Map(
-      [...this.options.registry.runningBatches].map((batch) => [
-        batch,
-        this.speedMeters.get(batch) ?? new SpeedMeter(),
-      ]),
-    );
     for (const [batch, meter] of this.speedMeters) meter.addSample(Date.now(), batch.movedBytes);
     return [...this.speedMeters.values()].some((meter) => meter.bytesPerSecond !== null);
   }
