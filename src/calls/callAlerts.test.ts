@@ -32,6 +32,17 @@ describe("with the system's call screen", () => {
     expect(callee.systemCalls.calls.get(getCallId(callee))?.state).toBe("connected");
   });
 
+  it("answers on the lock screen, where a permission request never settles", async () => {
+    const { caller, callee } = await createCallDevices();
+    callee.permissions.request = () => new Promise(() => {});
+    await ringDevice(caller, callee);
+
+    callee.systemCalls.emit({ type: "answer", callId: getCallId(callee) });
+    await waitForCallState(caller, "active");
+
+    expect(callee.callMedia.connections).toHaveLength(1);
+  });
+
   it("declines a ringing call that is ended there", async () => {
     const { caller, callee } = await createCallDevices();
     await ringDevice(caller, callee);

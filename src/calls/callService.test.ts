@@ -9,8 +9,10 @@ import {
   ringDevice,
   waitForCallState,
 } from "../../test/support/callDevice";
+import { deliverText, listTexts } from "../../test/support/chatSupport";
 import { installFakeClock } from "../../test/support/fakeClock";
 import { connectDevices } from "../../test/support/testDevice";
+import { completeTransfer, createSource, listTransfers } from "../../test/support/transferHelpers";
 import { waitUntil } from "../../test/support/waitUntil";
 
 describe("placing a call", () => {
@@ -167,6 +169,18 @@ describe("an active call", () => {
     for (const connection of caller.callMedia.connections) connection.remoteAudioLevel = 0.3;
 
     expect(await waitUntil(caller.calls.isPeerSpeaking.get)).toBe(true);
+  });
+
+  it("lets a message and a file through", async () => {
+    const { caller, callee } = await createCallDevices();
+    await connectCall(caller, callee);
+
+    await deliverText(caller, callee, "Sending it now");
+    const { received } = await completeTransfer(caller, callee, [createSource("notes.pdf", 1_000_000)]);
+
+    expect(listTexts(callee, caller)).toEqual(["Sending it now"]);
+    expect(listTransfers(callee, received.id)).toMatchObject([{ state: "done" }]);
+    expect(callee.calls.current.get()?.state).toBe("active");
   });
 
   it("releases everything after each of ten consecutive calls", async () => {

@@ -112,6 +112,8 @@ export function createCallService(context: ServiceContext): CallService {
   }
 
   async function requestMicrophone(): Promise<boolean> {
+    // Android delivers a request's result only to a visible Activity, and a call can be answered while locked.
+    if ((await permissions.getStatus("microphone")) === "granted") return true;
     const isGranted = (await permissions.request("microphone")) === "granted";
     if (!isGranted) prompt.set({ kind: "microphone" });
     return isGranted;

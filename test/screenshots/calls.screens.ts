@@ -10,7 +10,6 @@ const LONG_DEVICE_NAME = "Upstairs meeting room tablet 2";
 async function openCallSegment(deviceName = DEVICE_NAME) {
   const page = await openPhone();
   const peerId = await addConnectedDevice(page, deviceName);
-  await page.evaluate((id) => preview.phone.peers.saveDevice(id), peerId);
   await showSession(page, peerId, "call");
   await page.getByText("Recent calls").waitFor();
   return { page, peerId };

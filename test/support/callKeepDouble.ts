@@ -1,4 +1,7 @@
 import { jest } from "@jest/globals";
+import type * as ReactNative from "react-native";
+
+import type * as NativeSystemCalls from "../../src/native/calls/nativeSystemCalls";
 
 const VOID_METHODS = [
   "addListener",
@@ -27,7 +30,7 @@ const VOID_METHODS = [
 export function loadSystemCalls(os: "ios" | "android") {
   // The library reads Platform.OS and NativeModules at import.
   jest.resetModules();
-  const reactNative = jest.requireActual<typeof import("react-native")>("react-native");
+  const reactNative = jest.requireActual<typeof ReactNative>("react-native");
   jest.replaceProperty(reactNative.Platform, "OS", os);
 
   const voidMethods = Object.fromEntries(VOID_METHODS.map((name) => [name, jest.fn()]));
@@ -45,9 +48,9 @@ export function loadSystemCalls(os: "ios" | "android") {
   jest.doMock("react-native-webrtc", () => ({ RTCAudioSession: audioSession }));
   jest.doMock("expo-audio", () => ({ setAudioModeAsync }));
 
-  const { createNativeSystemCalls } = jest.requireActual<
-    typeof import("../../src/native/calls/nativeSystemCalls")
-  >("../../src/native/calls/nativeSystemCalls");
+  const { createNativeSystemCalls } = jest.requireActual<typeof NativeSystemCalls>(
+    "../../src/native/calls/nativeSystemCalls",
+  );
   const systemCalls = createNativeSystemCalls({ warn: jest.fn() });
   const events: unknown[] = [];
   systemCalls.onEvent((event) => events.push(event));

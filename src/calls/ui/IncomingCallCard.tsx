@@ -10,6 +10,7 @@ import type { Peer } from "../../peers/peer";
 import { Button } from "../../ui/Button";
 import { Text } from "../../ui/Text";
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from "../../ui/theme";
+import { toastStore } from "../../ui/toastStore";
 import { useServices } from "../../ui/useServices";
 import { createThemedStyles, useTheme } from "../../ui/useTheme";
 import { HaloAvatar } from "./HaloAvatar";
@@ -26,7 +27,11 @@ export function IncomingCallCard({ peer }: { peer: Peer }): ReactNode {
   const answerCall = useAnswerCall();
   const label = t("calls.incomingFrom", { name: peer.displayName });
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
+  useEffect(() => {
+    // A toast, such as the one for the previous missed call, would cover the caller's name.
+    toastStore.set(null);
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
 
   return (
     <Portal>

@@ -1,6 +1,8 @@
 import { beforeEach, expect, it, jest } from "@jest/globals";
 import { DeviceEventEmitter, NativeModules } from "react-native";
 
+import type * as NativeCallMedia from "./nativeCallMedia";
+
 const TRACK = { id: "microphone", kind: "audio", enabled: true, remote: false, readyState: "live" };
 const CANDIDATE = "candidate:1 1 udp 2122260223 192.168.1.20 50000 typ host";
 const OFFER = { type: "offer", sdp: "v=0" };
@@ -46,7 +48,7 @@ NativeModules.WebRTCModule = nativeModule;
 // The library logs every operation, and reads NativeModules at import.
 jest.spyOn(console, "debug").mockImplementation(() => {});
 jest.spyOn(console, "log").mockImplementation(() => {});
-const { createNativeCallMedia } = jest.requireActual<typeof import("./nativeCallMedia")>("./nativeCallMedia");
+const { createNativeCallMedia } = jest.requireActual<typeof NativeCallMedia>("./nativeCallMedia");
 
 const options = {
   localAddress: "192.168.1.20",
