@@ -5,6 +5,7 @@ import { waitUntil } from "../support/waitUntil";
 import {
   addKnownDevice,
   clickSheetButton,
+  excludeHiddenTabs,
   getDeviceRow,
   swipeRowLeft,
   waitForNoSheet,
@@ -30,13 +31,11 @@ async function createGroup(page: Page, name: string) {
 function waitForHeadings(page: Page, expectedNames: string[]) {
   return waitUntil(async () => {
     // FlashList positions recycled cells absolutely, so the document's order is not the visible one.
-    const names = await page
-      .getByRole("heading")
-      .evaluateAll((headings) =>
-        headings
-          .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
-          .map((heading) => heading.textContent),
-      );
+    const names = await excludeHiddenTabs(page.getByRole("heading")).evaluateAll((headings) =>
+      headings
+        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
+        .map((heading) => heading.textContent),
+    );
     return names.join() === ["Library", ...expectedNames].join();
   });
 }
@@ -114,6 +113,19 @@ test("swiping a device deletes it after confirmation, without dialling it", asyn
 
   await page.getByText(EMPTY_MESSAGE).waitFor();
   expect(await page.evaluate(() => preview.phone.sessions.attempts.get())).toEqual([]);
+});
+
+test("a tap closes a swiped row, and the next tap reconnects", async () => {
+  const page = await openLibraryWithTablet();
+  const row = getDeviceRow(page, "Tablet");
+  await swipeRowLeft(page, "Tablet");
+
+  await row.click({ position: { x: 250, y: 20 } });
+  await waitUntil(async () => (await row.boundingBox())?.x === 0);
+  expect(await page.evaluate(() => preview.phone.sessions.attempts.get())).toEqual([]);
+  await row.click();
+
+  await waitForSheetText(page, "Waiting for approval…");
 });
 
 test("the offer after a first connection saves the device", async () => {

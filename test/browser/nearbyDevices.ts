@@ -1,4 +1,4 @@
-import type { Page } from "playwright-core";
+import type { Locator, Page } from "playwright-core";
 
 /** Starts `preview.devices[name]` for each name, and returns their peer ids. */
 export function addNearbyDevices(page: Page, names: string[]) {
@@ -71,8 +71,13 @@ export function openConnectLink(page: Page, name: string, changes: Record<string
   );
 }
 
+/** Hidden tabs stay in the document as inert subtrees, which Playwright's role queries include. */
+export function excludeHiddenTabs(locator: Locator) {
+  return locator.and(locator.page().locator(":not([inert] *)"));
+}
+
 export function getDeviceRow(page: Page, name: string) {
-  return page.getByRole("button", { name: new RegExp(`^${RegExp.escape(name)}, `) });
+  return excludeHiddenTabs(page.getByRole("button", { name: new RegExp(`^${RegExp.escape(name)}, `) }));
 }
 
 export function clickSheetButton(page: Page, name: string) {

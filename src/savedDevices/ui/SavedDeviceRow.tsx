@@ -45,6 +45,7 @@ export function SavedDeviceRow({ peer, onEdit, onDelete }: SavedDeviceRowProps):
   const presence = usePresence(peer.id);
   const now = useNow(CLOCK_INTERVAL_MS);
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipedRef = useRef(false);
   const name = peer.displayName;
   const state =
     presence === "offline"
@@ -52,7 +53,15 @@ export function SavedDeviceRow({ peer, onEdit, onDelete }: SavedDeviceRowProps):
       : t(`library.device.${presence}`);
 
   // FlashList reuses a row for another device, which must not inherit its open actions.
-  useEffect(() => swipeableRef.current?.reset(), [peer.id]);
+  useEffect(() => {
+    swipeableRef.current?.reset();
+    isSwipedRef.current = false;
+  }, [peer.id]);
+
+  /** The release that ends a swipe, and the tap that closes the actions, are not presses of the row. */
+  function runRowAction(action: () => void): void {
+    if (!isSwipedRef.current) action();
+  }
 
   function runSwipeAction(action: () => void): void {
     swipeableRef.current?.close();
@@ -63,6 +72,8 @@ export function SavedDeviceRow({ peer, onEdit, onDelete }: SavedDeviceRowProps):
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
       childrenContainerStyle={styles.row}
       renderRightActions={() => (
         // A screen reader uses the row's accessibility actions instead.
@@ -96,7 +107,7 @@ export function SavedDeviceRow({ peer, onEdit, onDelete }: SavedDeviceRowProps):
             label={t("library.device.edit", { name })}
             variant="ghost"
             weight="regular"
-            onPress={onEdit}
+            onPress={() => runRowAction(onEdit)}
           />
         }
         accessibilityLabel={t("library.device.label", { name, state })}
@@ -108,7 +119,7 @@ export function SavedDeviceRow({ peer, onEdit, onDelete }: SavedDeviceRowProps):
           if (actionName === "edit") onEdit();
           if (actionName === "delete") onDelete();
         }}
-        onPress={() => runSwipeAction(() => void connect({ kind: "peer", peerId: peer.id }))}
+        onPress={() => runRowAction(() => void connect({ kind: "peer", peerId: peer.id }))}
       />
     </Swipeable>
   );

@@ -34,10 +34,7 @@ export function ConnectionSheets({
 
   return (
     <>
-      <AttemptSheet
-        attempts={hasRequest ? [] : attempts}
-        renderWaitingAction={renderWaitingAction}
-      />
+      <AttemptSheet attempts={hasRequest ? [] : attempts} renderWaitingAction={renderWaitingAction} />
       <RequestSheet requests={requests} />
     </>
   );
