@@ -99,6 +99,11 @@ export default defineConfig(
       "no-restricted-syntax": [
         "error",
         { selector: "TSAsExpression > TSAsExpression", message: "Fix the types instead of casting twice." },
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: "Await fc.assert, or the property is not checked.",
+        },
       ],
       "no-nested-ternary": "error",
       eqeqeq: "error",

@@ -82,9 +82,9 @@ describe("a clock set back", () => {
     expect(advancePet(advancePet(newPet, yearEarlier), CREATED_AT + DAY_MS).lifeStage).toBe("baby");
   });
 
-  test("never lowers the life stage or leaves the next change in the past", () => {
+  test("never lowers the life stage or leaves the next change in the past", async () => {
     const clockOffsets = fc.array(fc.integer({ min: -30 * DAY_MS, max: 30 * DAY_MS }));
-    fc.assert(
+    await fc.assert(
       fc.property(clockOffsets, (offsets) => {
         let pet = newPet;
         for (const offset of offsets) {

@@ -62,8 +62,8 @@ test("refuses to encode a payload above 1 MB", () => {
   expect(() => encodeFrame("msg", "a", [new Uint8Array(1024 * 1024 + 1)])).toThrow("exceeds 1048576 bytes");
 });
 
-test("decodes the same frames under any split", () => {
-  fc.assert(
+test("decodes the same frames under any split", async () => {
+  await fc.assert(
     fc.property(fc.array(frameArbitrary), readLengthsArbitrary, (frames, readLengths) => {
       const bytes = Buffer.concat(
         frames.flatMap(({ type, id, payload }) => encodeFrame(type, id, [payload])),
@@ -75,8 +75,8 @@ test("decodes the same frames under any split", () => {
   );
 });
 
-test("decodes every frame with any garbage between frames, under any split", () => {
-  fc.assert(
+test("decodes every frame with any garbage between frames, under any split", async () => {
+  await fc.assert(
     fc.property(
       fc.array(fc.tuple(garbageArbitrary, frameArbitrary)),
       readLengthsArbitrary,

@@ -16,8 +16,8 @@ const validPayloads = fc.record(
   ),
 );
 
-test("accepts every valid payload and strips unknown fields", () => {
-  fc.assert(
+test("accepts every valid payload and strips unknown fields", async () => {
+  await fc.assert(
     fc.property(validPayloads, fc.jsonValue(), (payload, unknownField) => {
       expect(petFrame.schema.parse({ ...payload, unknownField })).toEqual({ ...payload });
     }),
@@ -25,9 +25,9 @@ test("accepts every valid payload and strips unknown fields", () => {
   );
 });
 
-test("rejects a payload in which one field is absent or has another value", () => {
+test("rejects a payload in which one field is absent or has another value", async () => {
   const fields = fc.constantFrom(...Object.keys(FIELD_VALUES));
-  fc.assert(
+  await fc.assert(
     fc.property(
       validPayloads,
       fields,

@@ -28,8 +28,8 @@ const SCHEMAS = [
   ["profile", profileFrame.schema, { name: "Phone A", invitationToken: "ef".repeat(32) }],
 ] as const;
 
-test.each(SCHEMAS)("the %s schema ignores any unknown field", (_name, schema, payload) => {
-  fc.assert(
+test.each(SCHEMAS)("the %s schema ignores any unknown field", async (_name, schema, payload) => {
+  await fc.assert(
     fc.property(
       fc.jsonValue(),
       (future) => void expect(schema.parse({ ...payload, future })).toEqual(payload),
@@ -38,14 +38,14 @@ test.each(SCHEMAS)("the %s schema ignores any unknown field", (_name, schema, pa
   );
 });
 
-test.each(SCHEMAS)("the %s schema rejects any field of another type", (_name, schema, payload) => {
+test.each(SCHEMAS)("the %s schema rejects any field of another type", async (_name, schema, payload) => {
   const wrongValueArbitrary = fc.oneof(
     fc.boolean(),
     fc.array(fc.jsonValue()),
     fc.object(),
     fc.constant(-1.5),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.constantFrom(...Object.keys(payload)), wrongValueArbitrary, (field, value) => {
       expect(schema.safeParse({ ...payload, [field]: value }).success).toBe(false);
     }),
