@@ -88,8 +88,11 @@ export class Attachments {
       this.settleEvents.emit({ peerId, attachmentId, direction: "in", stopReason: null });
       return replies.sendVerified(attachmentId, [0]);
     }
+    if (existingBatch && existingBatch.record.summary.totalBytes !== summary.totalBytes) {
+      this.discardIncomingBatch(existingBatch);
+    }
     const batch =
-      existingBatch ??
+      this.findBatch({ peerId, attachmentId, direction: "in" }) ??
       registry.createBatch({ peerId, direction: "in", wireId: attachmentId, isAttachment: true, summary });
     const run = this.runs.startRun({
       replies,
