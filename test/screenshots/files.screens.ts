@@ -209,10 +209,7 @@ it("share target", async () => {
   await captureAfterText(page, "No devices found", "share-no-devices");
 
   await addConnectedDevice(page, TABLET);
-  await page.evaluate(
-    (id) => preview.phone.peers.saveDevice(id),
-    await addConnectedDevice(page, "Old phone"),
-  );
+  await saveDevice(page, await addConnectedDevice(page, "Old phone"));
   await page.evaluate(async () => {
     await preview.devices["Old phone"].dispose();
     await preview.addDevice("Office laptop");

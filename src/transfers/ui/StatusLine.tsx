@@ -32,7 +32,8 @@ export function StatusLine({ item, detail }: { item: Transfer | Batch; detail?: 
   const { tones } = useTheme();
   const stateText = useStateText(item);
   const { state } = item;
-  const size = state === "transferring" ? formatTransferredBytes(item) : formatBytes(item.totalBytes);
+  const isPartial = state === "transferring" || (state === "failed" && item.transferredBytes > 0);
+  const size = isPartial ? formatTransferredBytes(item) : formatBytes(item.totalBytes);
   if (state !== "done" && state !== "failed") {
     return (
       <Text variant="secondary" color="muted" isTabular>
