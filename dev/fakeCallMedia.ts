@@ -1,6 +1,6 @@
 import type { CallMedia, MediaConnection, MediaOptions, MediaState } from "../src/platform/callMedia";
 
-export interface FakeMediaConnection extends MediaConnection {
+interface FakeMediaConnection extends MediaConnection {
   isClosed: boolean;
   isMicrophoneEnabled: boolean;
   isPlaybackEnabled: boolean;

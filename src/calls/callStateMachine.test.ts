@@ -50,50 +50,50 @@ function checkTransitions(check: (previousCall: Call, event: CallEvent, call: Ca
       check(previousCall, event, call);
     }
   });
-  fc.assert(property, { seed: 6, numRuns: 300 });
+  return fc.assert(property, { seed: 6, numRuns: 300 });
 }
 
-it("only moves forwards", () => {
-  checkTransitions((previousCall, _event, call) =>
+it("only moves forwards", async () => {
+  await checkTransitions((previousCall, _event, call) =>
     expect(NEXT_STATES[previousCall.state]).toContain(call.state),
   );
 });
 
-it("becomes active only when media connects", () => {
-  checkTransitions((previousCall, event, call) => {
+it("becomes active only when media connects", async () => {
+  await checkTransitions((previousCall, event, call) => {
     if (call.state === "active" && previousCall.state !== "active") {
       expect(event).toEqual({ type: "media", state: "connected" });
     }
   });
 });
 
-it("never changes a finished call", () => {
-  checkTransitions((previousCall, _event, call) => {
+it("never changes a finished call", async () => {
+  await checkTransitions((previousCall, _event, call) => {
     if (previousCall.endReason) expect(call).toBe(previousCall);
   });
 });
 
-it("ignores an immediate repeat of any event", () => {
-  checkTransitions((_previousCall, event, call) => expect(applyCallEvent(call, event, 0)).toBe(call));
+it("ignores an immediate repeat of any event", async () => {
+  await checkTransitions((_previousCall, event, call) => expect(applyCallEvent(call, event, 0)).toBe(call));
 });
 
-it("resets the controls and the timeout of a finished call", () => {
-  checkTransitions((_previousCall, _event, call) => {
+it("resets the controls and the timeout of a finished call", async () => {
+  await checkTransitions((_previousCall, _event, call) => {
     if (!call.endReason) return;
     expect(call).toMatchObject({ isMuted: false, isSpeakerOn: false, isHeld: false });
     expect(getCallTimeout(call)).toBeNull();
   });
 });
 
-it("runs a timeout whenever an unfinished call carries no audio", () => {
-  checkTransitions((_previousCall, _event, call) => {
+it("runs a timeout whenever an unfinished call carries no audio", async () => {
+  await checkTransitions((_previousCall, _event, call) => {
     const hasAudio = call.state === "active" && !call.isInterrupted;
     if (!call.endReason) expect(getCallTimeout(call) === null).toBe(hasAudio);
   });
 });
 
-it("has a duration only after connecting, and never a negative one", () => {
-  checkTransitions((_previousCall, _event, call) => {
+it("has a duration only after connecting, and never a negative one", async () => {
+  await checkTransitions((_previousCall, _event, call) => {
     if (call.connectedAt === null) expect(call.durationSec).toBe(0);
     else expect(call.durationSec).toBeGreaterThanOrEqual(0);
   });

@@ -18,14 +18,14 @@ const signalArbitrary = fc.oneof(
   }),
 );
 
-it("decodes every signal unchanged, without unknown fields", () => {
+it("decodes every signal unchanged, without unknown fields", async () => {
   const property = fc.property(signalArbitrary, fc.jsonValue(), (signal, futureField) => {
     expect(schema.parse(decodeJson(encodeJson({ ...signal, futureField })))).toEqual(signal);
   });
-  fc.assert(property, PARAMETERS);
+  await fc.assert(property, PARAMETERS);
 });
 
-it("accepts a field only with its declared type", () => {
+it("accepts a field only with its declared type", async () => {
   const fieldArbitrary = fc.constantFrom(
     ["offer", "sdp", "string"],
     ["answer", "sdp", "string"],
@@ -39,11 +39,11 @@ it("accepts a field only with its declared type", () => {
       expect(schema.safeParse({ kind, [field]: value }).success).toBe(typeof value === type);
     },
   );
-  fc.assert(property, PARAMETERS);
+  await fc.assert(property, PARAMETERS);
 });
 
-it("refuses arbitrary JSON without throwing", () => {
-  fc.assert(
+it("refuses arbitrary JSON without throwing", async () => {
+  await fc.assert(
     fc.property(fc.jsonValue(), (value) => !schema.safeParse(value).success),
     PARAMETERS,
   );
