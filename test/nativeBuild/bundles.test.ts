@@ -12,7 +12,8 @@ const UNSUPPORTED_APIS = [
   /\bIntl\.(?!Collator|NumberFormat|DateTimeFormat)\w+/g,
   /\.(toSorted|groupBy|withResolvers|fromAsync|formatRange|throwIfAborted)\(/g,
   /\.(isWellFormed|toWellFormed|toBase64|fromBase64|toHex|fromHex)\(/g,
-  /\.(union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom)\(/g,
+  // Set methods, except zod's functions of the same names.
+  /(?<!\bz\s*)\.(union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom)\(/g,
   /(?<!Object)\.(keys|values|entries)\(\)\s*\.(map|filter|find|some|every|reduce|forEach|take|toArray)\(/g,
   /\b(AbortSignal\.(any|timeout)|crypto\.(subtle|randomUUID)|Buffer\.(from|alloc|concat))\b/g,
   /\bnew (BroadcastChannel|MessageChannel|SharedArrayBuffer)\b/g,
