@@ -1,8 +1,8 @@
-import { p256 } from "@noble/curves/nist.js";
 import { hkdf } from "@noble/hashes/hkdf.js";
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, concatBytes, hexToBytes, utf8ToBytes } from "@noble/hashes/utils.js";
 
+import { p256 } from "../common/p256";
 import { PROTOCOL_VERSION } from "./frameTypes";
 import type { SessionKeys } from "./sealing";
 import type { Hello } from "./sessionFrames";

@@ -1,6 +1,6 @@
-import { p256 } from "@noble/curves/nist.js";
 import { concatBytes, hexToBytes, randomBytes, utf8ToBytes } from "@noble/hashes/utils.js";
 
+import { p256 } from "../common/p256";
 import type { TlsCredentials } from "../platform/sockets";
 import { encodeSpki } from "./fingerprint";
 import { generateKeyPair } from "./handshake";

@@ -1,8 +1,8 @@
-import { p256 } from "@noble/curves/nist.js";
 import { bytesToHex, hexToBytes, randomBytes } from "@noble/hashes/utils.js";
 import { z } from "zod";
 
 import { createId } from "../common/createId";
+import { p256 } from "../common/p256";
 import type { SecureStore } from "../platform/keyValueStores";
 import { StartupError } from "./startupError";
 

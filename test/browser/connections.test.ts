@@ -28,8 +28,8 @@ test("a row shows the nickname", async () => {
 
   await page.evaluate((id) => preview.phone.peers.saveDevice(id, { nickname: "Downstairs" }), peerId);
 
-  expect(await page.getByRole("button", { name: /^Downstairs/ }).getAttribute("aria-label")).toBe(
-    "Downstairs, Connected",
+  expect(await page.getByRole("button", { name: /^Disconnect Downstairs/ }).getAttribute("aria-label")).toBe(
+    "Disconnect Downstairs",
   );
 });
 
