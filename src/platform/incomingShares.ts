@@ -12,7 +12,7 @@ export interface SharedContent {
 
 /** What other apps send with their Share button. The system holds only the newest share. */
 export interface IncomingShares {
-  /** Emitted when a share arrives while the app is running. The share that launched the app emits nothing. */
+  /** Emitted when a share arrives while the app is running. A share that launches it emits nothing. */
   onShare: Subscribe<void>;
   hasShare(): boolean;
   /** Removes the waiting share from the system, also when it rejects. Await each call before the next. */

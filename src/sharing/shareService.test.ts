@@ -64,6 +64,14 @@ describe("taking a share", () => {
     expect(await waitForSharedNames(await createSharingDevice(incomingShares))).toEqual(["a.txt"]);
   });
 
+  it("takes an unannounced share when the app returns to the foreground", async () => {
+    const device = await createSharingDevice({ ...createFakeIncomingShares(), onShare: () => () => {} });
+    device.appState.set("background");
+    device.incomingShares.share({ files: [createSharedFile("a.txt")] });
+    device.appState.set("foreground");
+    expect(await waitForSharedNames(device)).toEqual(["a.txt"]);
+  });
+
   it("does not take the same share again after a restart", async () => {
     const { sender } = await createPendingShare();
     const restartedSender = await sender.restart();

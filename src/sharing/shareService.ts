@@ -142,6 +142,8 @@ export function createShareService(
       if (subscriptions.length > 0) return;
       subscriptions = [
         incomingShares.onShare(() => enqueueTake(true)),
+        // Android announces nothing when a share starts a new activity in a process that is still running.
+        platform.appState.subscribe((state) => state === "foreground" && enqueueTake(false)),
         sessions.onSessionOpened(({ peerId }) => {
           if (peers.getPeer(peerId)?.fingerprint === recipientFingerprint.get()) sendShare(peerId);
         }),

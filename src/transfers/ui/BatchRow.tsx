@@ -72,11 +72,7 @@ export const BatchRow = memo(function BatchRow({
       }
       actions={
         isRunning(state) ? (
-          <RowButton
-            action="cancel"
-            name={name}
-            onPress={() => void runAction(() => transfers.cancelBatch(batchId))}
-          />
+          <RowButton action="cancel" name={name} onPress={() => transfers.cancelBatch(batchId)} />
         ) : (
           <>
             {state === "cancelled" && canRetry && (

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "../../ui/IconButton";
+import { useAction } from "../../ui/useAction";
 
 const ICONS = {
   cancel: XIcon,
@@ -18,17 +19,19 @@ export interface RowButtonProps {
   action: keyof typeof ICONS;
   /** The file or batch, for the accessibility label. */
   name: string;
-  onPress(): void;
+  /** A failure is reported in a toast. */
+  onPress(): unknown;
 }
 
 export function RowButton({ action, name, onPress }: RowButtonProps): ReactNode {
   const { t } = useTranslation();
+  const runAction = useAction();
   return (
     <IconButton
       icon={ICONS[action]}
       label={t(`files.queue.${action}`, { name })}
       variant="ghost"
-      onPress={onPress}
+      onPress={() => void runAction(onPress)}
     />
   );
 }

@@ -66,11 +66,7 @@ export const TransferRow = memo(function TransferRow({
       }
       actions={
         isRunning(state) ? (
-          <RowButton
-            action="cancel"
-            name={name}
-            onPress={() => void runAction(() => transfers.cancelTransfer(transferId))}
-          />
+          <RowButton action="cancel" name={name} onPress={() => transfers.cancelTransfer(transferId)} />
         ) : (
           <>
             {receivedUri && <RowButton action="share" name={name} onPress={() => shareFile(receivedUri)} />}
