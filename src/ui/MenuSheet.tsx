@@ -26,19 +26,25 @@ export interface MenuSheetProps {
 export function MenuSheet({ isOpen, title, items, onClose }: MenuSheetProps): ReactNode {
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title}>
-      <SettingsGroup>
-        {items.map((item) => (
-          <SettingsRow
-            key={item.label}
-            {...item}
-            hasCaret={false}
-            onPress={() => {
-              onClose();
-              item.onPress();
-            }}
-          />
-        ))}
-      </SettingsGroup>
+      <MenuGroup items={items} onClose={onClose} />
     </Sheet>
+  );
+}
+
+export function MenuGroup({ items, onClose }: Pick<MenuSheetProps, "items" | "onClose">): ReactNode {
+  return (
+    <SettingsGroup>
+      {items.map((item) => (
+        <SettingsRow
+          key={item.label}
+          {...item}
+          hasCaret={false}
+          onPress={() => {
+            onClose();
+            item.onPress();
+          }}
+        />
+      ))}
+    </SettingsGroup>
   );
 }
