@@ -7,9 +7,7 @@ import { View } from "react-native";
 
 import { formatBytes, formatDay, formatTime } from "../../i18n/format";
 import { Button } from "../../ui/Button";
-import type { MenuItem } from "../../ui/MenuSheet";
-import { SettingsGroup } from "../../ui/SettingsGroup";
-import { SettingsRow } from "../../ui/SettingsRow";
+import { MenuGroup, type MenuItem } from "../../ui/MenuSheet";
 import { Sheet } from "../../ui/Sheet";
 import { Text } from "../../ui/Text";
 import { RADII, SPACING } from "../../ui/theme";
@@ -67,21 +65,7 @@ export function FileDetailsSheet({ file, extraItem, onClose }: FileDetailsSheetP
             />
           </ButtonRow>
         )}
-        {items.length > 0 && (
-          <SettingsGroup>
-            {items.map((item) => (
-              <SettingsRow
-                key={item.label}
-                {...item}
-                hasCaret={false}
-                onPress={() => {
-                  onClose();
-                  item.onPress();
-                }}
-              />
-            ))}
-          </SettingsGroup>
-        )}
+        {items.length > 0 && <MenuGroup items={items} onClose={onClose} />}
       </Sheet>
       <DeleteFilesSheet files={filesToDelete} onClose={() => setFilesToDelete([])} />
     </>
