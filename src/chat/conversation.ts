@@ -5,7 +5,7 @@ import type { AttachmentFiles } from "./attachmentFiles";
 import type { Conversation, Message } from "./chatTypes";
 import type { HistoryChange, MessageHistory } from "./messageHistory";
 
-export const MESSAGE_PAGE_SIZE = 50;
+const MESSAGE_PAGE_SIZE = 50;
 
 interface ConversationDependencies {
   platform: ServicePlatform;

@@ -22,16 +22,14 @@ export class PlaybackController {
     this.player = player;
   }
 
-  /** Makes `messageKey` the selected message, which stops the previous one. */
+  /** Stops any other message and marks this one as playing. */
   claim(messageKey: string): void {
-    if (this.state.get()?.messageKey === messageKey) return;
-    this.stop();
-    this.state.set({ messageKey, isPlaying: false, positionMs: 0 });
+    this.selectMessage(messageKey);
+    this.updateState({ isPlaying: true });
   }
 
   async play(messageKey: string, plaintextUri: Promise<FileUri>): Promise<void> {
     this.claim(messageKey);
-    this.updateState({ isPlaying: true });
     // Another note may be selected, or this one paused, during each wait.
     const shouldPlay = (): boolean =>
       this.state.get()?.messageKey === messageKey && this.state.get()?.isPlaying === true;
@@ -56,7 +54,7 @@ export class PlaybackController {
   }
 
   async seek(messageKey: string, positionMs: number): Promise<void> {
-    this.claim(messageKey);
+    this.selectMessage(messageKey);
     this.updateState({ positionMs });
     await this.playback?.seek(positionMs);
   }
@@ -66,6 +64,12 @@ export class PlaybackController {
     this.playback = null;
     this.hasStarted = false;
     this.state.set(null);
+  }
+
+  private selectMessage(messageKey: string): void {
+    if (this.state.get()?.messageKey === messageKey) return;
+    this.stop();
+    this.state.set({ messageKey, isPlaying: false, positionMs: 0 });
   }
 
   private updateState(changes: Partial<PlaybackState>): void {

@@ -35,6 +35,7 @@ function listPickedMedia({ assets }: ImagePickerResult): PickedMedia[] {
 /** The iOS camera records into the app's tmp directory, and the library only copies the file from there. */
 function deleteCameraRecordings(): void {
   const temporaryDirectory = new Directory(Paths.cache.parentDirectory.parentDirectory, "tmp");
+  if (!temporaryDirectory.exists) return;
   for (const entry of temporaryDirectory.list()) {
     if (entry.name.startsWith("capture") || entry.name.endsWith(".MOV")) entry.delete();
   }

@@ -39,6 +39,25 @@ async function openLightbox() {
   return page;
 }
 
+async function isAboveComposer(page: Page, text: string) {
+  const [bubble, input] = [await page.getByText(text).boundingBox(), await getInput(page).boundingBox()];
+  return bubble!.y + bubble!.height < input!.y;
+}
+
+/** Receives a burst of messages, which the list follows, and then scrolls up. */
+async function openScrolledChat() {
+  const { page } = await openChat();
+  await receiveTexts(
+    page,
+    Array.from({ length: 60 }, (_, index) => `Line ${index}`),
+  );
+  await waitUntil(() => isAboveComposer(page, "Line 59"));
+  await page.getByText("Line 59").hover();
+  await page.mouse.wheel(0, -1200);
+  await page.getByRole("button", { name: "Newest" }).waitFor();
+  return page;
+}
+
 it("exchanges text, a photo, a video and a voice note between two tabs", async () => {
   const context = await launchBrowser();
   const first = await openTab(context, { name: "Phone A" });
@@ -186,21 +205,21 @@ describe("messages", () => {
     expect(await page.title()).toBe("https://example.com/map");
   });
 
+  it("returns to the newest message when the user sends one", async () => {
+    const page = await openScrolledChat();
+
+    await sendText(page, "Back to the present");
+
+    await waitUntil(() => isAboveComposer(page, "Back to the present"));
+  });
+
   it("counts the messages that arrive while the user reads older ones, and returns to them", async () => {
-    const { page } = await openChat();
-    await receiveTexts(
-      page,
-      Array.from({ length: 60 }, (_, index) => `Line ${index}`),
-    );
-    await page.getByText("Line 59").hover();
-    await page.mouse.wheel(0, -1200);
-    await page.getByRole("button", { name: "Newest" }).waitFor();
+    const page = await openScrolledChat();
 
     await receiveTexts(page, ["Newer", "Newest of all"]);
     await clickButton(page, "2 new messages");
 
-    await page.getByRole("button", { name: "2 new messages" }).waitFor({ state: "detached" });
-    expect(await page.getByText("Newest of all").isVisible()).toBe(true);
+    await waitUntil(() => isAboveComposer(page, "Newest of all"));
   });
 
   it("scrolls back through every page of the history", async () => {

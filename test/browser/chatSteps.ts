@@ -2,14 +2,13 @@ import type { Locator, Page } from "playwright-core";
 
 import { addConnectedDevice, clickButton, openPhone, showSession } from "./previewBrowser";
 
-export const PEER_NAME = "Kitchen tablet";
-
 export const getInput = (page: Page) => page.getByRole("textbox", { name: "Message" });
 
 /** Opens a tab on the Chat segment of a connected device that does not reply. */
-export async function openChat(peerName = PEER_NAME) {
+export async function openChat(peerName = "Kitchen tablet") {
   const page = await openPhone();
   const peerId = await addConnectedDevice(page, peerName);
+  await page.evaluate((id) => preview.phone.peers.saveDevice(id), peerId);
   await showSession(page, peerId, "chat");
   await getInput(page).waitFor();
   return { page, peerId };
@@ -67,7 +66,7 @@ export async function holdMicrophone(page: Page, seconds = 1) {
 
 export async function openMessageMenu(bubble: Locator) {
   await pressDown(bubble);
-  await bubble.page().getByRole("heading", { name: "Message options" }).waitFor();
+  await bubble.page().getByText("Only from this device").waitFor();
   await bubble.page().mouse.up();
 }
 

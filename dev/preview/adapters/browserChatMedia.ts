@@ -16,7 +16,7 @@ export interface BrowserChatMedia extends ChatMedia {
 }
 
 /** Returns the function that ends the recording and releases the devices. */
-export function recordStream(stream: MediaStream, mimeType: string): () => Promise<Blob> {
+function recordStream(stream: MediaStream, mimeType: string): () => Promise<Blob> {
   const recorder = new MediaRecorder(stream, { mimeType });
   const recordedData = new Promise<Blob>(
     (resolve) => (recorder.ondataavailable = ({ data }) => resolve(data)),

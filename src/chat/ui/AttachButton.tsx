@@ -10,6 +10,7 @@ import { Keyboard } from "react-native";
 import { MAX_STAGED_ATTACHMENTS } from "../../common/limits";
 import type { PickedMedia } from "../../platform/chatMedia";
 import type { SourceFile } from "../../transfers/transferTypes";
+import { useFilePicker } from "../../transfers/ui/useFilePicker";
 import { IconButton } from "../../ui/IconButton";
 import { MenuSheet } from "../../ui/MenuSheet";
 import { openSession } from "../../ui/navigation";
@@ -38,6 +39,7 @@ export function AttachButton({
   const { peer, playback, isCallActive } = useChatContext();
   const { picker } = platform.chatMedia;
   const runAction = useAction();
+  const { pickFiles } = useFilePicker();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [refusals, setRefusals] = useState<readonly RefusedMedia[]>([]);
 
@@ -64,7 +66,6 @@ export function AttachButton({
   }
 
   function sendAsFiles(files: readonly SourceFile[]): void {
-    if (files.length === 0) return;
     transfers.send([peer.id], files);
     openSession(peer.id, "files");
   }
@@ -90,7 +91,7 @@ export function AttachButton({
       label: t("chat.attach.files"),
       hint: t("chat.attach.filesHint"),
       icon: FileIcon,
-      onPress: () => void runAction(async () => sendAsFiles(await platform.pickers.pickDocuments())),
+      onPress: () => void pickFiles("documents", sendAsFiles),
     },
   ];
 

@@ -49,10 +49,11 @@ export function ChatSegment({ peerId, isCallActive }: ChatSegmentProps): ReactNo
 
 function usePlaybackController(isCallActive: boolean): PlaybackController {
   const { t } = useTranslation();
-  const { chatMedia } = useServices().platform;
+  const { chatMedia, appState } = useServices().platform;
   const [playback] = useState(() => new PlaybackController(chatMedia.player));
 
   useEffect(() => () => playback.stop(), [playback]);
+  useEffect(() => appState.subscribe(() => playback.pause()), [appState, playback]);
   useEffect(() => {
     if (isCallActive) playback.stop();
   }, [isCallActive, playback]);

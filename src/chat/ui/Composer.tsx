@@ -134,7 +134,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   composer: {
     flexDirection: "row",
     alignItems: "flex-end",
-    marginHorizontal: SPACING.md,
+    marginHorizontal: SPACING.lg,
     marginBottom: SPACING.sm,
     padding: SPACING.xs,
     borderWidth: 1,

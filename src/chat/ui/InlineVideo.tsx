@@ -22,7 +22,7 @@ function rewindPlayer(player: VideoPlayer): void {
   player.currentTime = 0;
 }
 
-export function useMutableVideoPlayer(uri: FileUri, isMuted: boolean): VideoPlayer {
+export function useFilePlayer(uri: FileUri, isMuted: boolean): VideoPlayer {
   const player = useVideoPlayer(uri);
   useEffect(() => setMuted(player, isMuted), [player, isMuted]);
   return player;
@@ -30,8 +30,11 @@ export function useMutableVideoPlayer(uri: FileUri, isMuted: boolean): VideoPlay
 
 /** Fills its parent, and shows the first frame until it plays. Touches pass through it. */
 export function InlineVideo({ uri, isPlaying, isMuted, onEnd, onError }: InlineVideoProps): ReactNode {
-  const player = useMutableVideoPlayer(uri, isMuted);
-  useEffect(() => (isPlaying ? player.play() : player.pause()), [player, isPlaying]);
+  const player = useFilePlayer(uri, isMuted);
+  useEffect(() => {
+    if (isPlaying) player.play();
+    else player.pause();
+  }, [player, isPlaying]);
   useEventListener(player, "statusChange", ({ status }) => status === "error" && onError?.());
   useEventListener(player, "playToEnd", () => {
     rewindPlayer(player);

@@ -4,7 +4,7 @@ import { VideoView } from "expo-video";
 import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
 import { ExportIcon } from "phosphor-react-native/src/icons/Export";
 import { XIcon } from "phosphor-react-native/src/icons/X";
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useId, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
@@ -22,7 +22,7 @@ import { useAction } from "../../ui/useAction";
 import { useBackButton } from "../../ui/useBackButton";
 import { useServices } from "../../ui/useServices";
 import { ThemeContext } from "../../ui/useTheme";
-import { useMutableVideoPlayer } from "./InlineVideo";
+import { useFilePlayer } from "./InlineVideo";
 import { MEDIA_COLORS } from "./mediaColors";
 import { useChatContext, type LightboxItem } from "./useChatContext";
 import { ZoomablePhoto } from "./ZoomablePhoto";
@@ -39,6 +39,7 @@ export function Lightbox({ item: { message, uri }, onClose }: LightboxProps): Re
   const runAction = useAction();
   const insets = useSafeAreaInsets();
   const [isGalleryDenied, setIsGalleryDenied] = useState(false);
+  const lightboxId = useId();
   const [openedAt] = useState(Date.now);
   const backdropOpacity = useSharedValue(1);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: backdropOpacity.get() }));
@@ -55,7 +56,8 @@ export function Lightbox({ item: { message, uri }, onClose }: LightboxProps): Re
   return (
     <>
       <Portal>
-        <ThemeContext value={THEMES.dark}>
+        {/* The portal host matches its children by position unless they have a key. */}
+        <ThemeContext key={lightboxId} value={THEMES.dark}>
           <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={styles.lightbox}>
             <StatusBar style="light" />
             <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]} />
@@ -107,8 +109,10 @@ export function Lightbox({ item: { message, uri }, onClose }: LightboxProps): Re
 }
 
 function FullScreenVideo({ uri, isMuted }: { uri: FileUri; isMuted: boolean }): ReactNode {
-  const player = useMutableVideoPlayer(uri, isMuted);
-  useEffect(() => player.play(), [player]);
+  const player = useFilePlayer(uri, isMuted);
+  useEffect(() => {
+    player.play();
+  }, [player]);
   return (
     <View style={styles.videoFrame}>
       <VideoView

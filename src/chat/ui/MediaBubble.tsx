@@ -7,21 +7,19 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { formatBytes, formatDuration } from "../../i18n/format";
+import { formatDuration } from "../../i18n/format";
 import type { VisualContent } from "../../protocol/chatFrames";
-import { ProgressBar } from "../../ui/ProgressBar";
 import { ScalePressable } from "../../ui/ScalePressable";
 import { Text } from "../../ui/Text";
-import { MIN_TOUCH_TARGET, RADII, SPACING } from "../../ui/theme";
+import { MIN_TOUCH_TARGET, SPACING } from "../../ui/theme";
 import { showToast } from "../../ui/toastStore";
-import { useServices } from "../../ui/useServices";
-import { useStore, useStoreSelector } from "../../ui/useStore";
+import { useStoreSelector } from "../../ui/useStore";
 import { useTheme } from "../../ui/useTheme";
 import type { Message } from "../chatTypes";
 import { fitMediaSize } from "../mediaSize";
 import { isAttachmentStored } from "../message";
+import { AttachmentProgress } from "./AttachmentProgress";
 import { InlineVideo } from "./InlineVideo";
-import { MEDIA_COLORS } from "./mediaColors";
 import { MediaDisc, MediaLabel } from "./MediaOverlays";
 import { MessagePressable } from "./MessagePressable";
 import { PlaintextImage } from "./PlaintextImage";
@@ -45,8 +43,11 @@ export function MediaBubble({ message, content }: { message: Message; content: V
     content,
     isStored && (wasPlayed || isPreviewable(content)),
   );
-  const isSelected = useStoreSelector(playback.state, (state) => state?.messageKey === message.key);
-  const isPlaying = wasPlayed && isSelected;
+  const isClaimed = useStoreSelector(
+    playback.state,
+    (state) => state?.messageKey === message.key && state.isPlaying,
+  );
+  const isPlaying = wasPlayed && isClaimed;
   const isBroken = hasFailed || isUndecodable;
   const isVideo = content.kind === "video";
 
@@ -80,7 +81,7 @@ export function MediaBubble({ message, content }: { message: Message; content: V
             uri={uri}
             isPlaying={isPlaying}
             isMuted={isCallActive}
-            onEnd={() => isSelected && playback.stop()}
+            onEnd={() => isClaimed && playback.stop()}
             onError={() => setIsUndecodable(true)}
           />
         )}
@@ -100,32 +101,8 @@ export function MediaBubble({ message, content }: { message: Message; content: V
         </ScalePressable>
       )}
       {(message.status === "sending" || message.status === "receiving") && (
-        <TransferProgress message={message} />
+        <AttachmentProgress message={message} />
       )}
-    </View>
-  );
-}
-
-function TransferProgress({ message }: { message: Message }): ReactNode {
-  const { t } = useTranslation();
-  const progress = useStore(useServices().chat.getAttachmentProgress(message));
-  if (!progress) return null;
-  const { transferredBytes, totalBytes } = progress;
-  return (
-    <View style={styles.progress}>
-      <Text
-        variant="chip"
-        isTabular
-        maxFontSizeMultiplier={1.3}
-        numberOfLines={1}
-        style={styles.progressText}
-      >
-        {t("chat.media.progress", {
-          transferred: formatBytes(transferredBytes),
-          total: formatBytes(totalBytes),
-        })}
-      </Text>
-      <ProgressBar fraction={transferredBytes / totalBytes} label={t(`chat.status.${message.status}`)} />
     </View>
   );
 }
@@ -141,16 +118,4 @@ const styles = StyleSheet.create({
     height: MIN_TOUCH_TARGET,
     alignItems: "center",
   },
-  progress: {
-    position: "absolute",
-    left: SPACING.sm,
-    right: SPACING.sm,
-    bottom: SPACING.sm,
-    gap: SPACING.xs,
-    padding: SPACING.sm,
-    borderRadius: RADII.field,
-    backgroundColor: MEDIA_COLORS.scrim,
-    pointerEvents: "none",
-  },
-  progressText: { color: MEDIA_COLORS.content },
 });

@@ -2,13 +2,7 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/
 import { ArrowDownIcon } from "phosphor-react-native/src/icons/ArrowDown";
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { Avatar } from "../../ui/Avatar";
@@ -20,16 +14,10 @@ import { useStore } from "../../ui/useStore";
 import type { Message } from "../chatTypes";
 import { groupMessages, type GroupedMessage } from "../messageGroups";
 import { MessageRow } from "./MessageRow";
+import { useBottomAnchor } from "./useBottomAnchor";
 import { useChatContext } from "./useChatContext";
 
-/** As a fraction of the list's height. Within it, the list follows new messages. */
-const BOTTOM_THRESHOLD = 0.25;
-
-const SCROLL_ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: BOTTOM_THRESHOLD,
-  animateAutoScrollToBottom: false,
-};
+const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 
 const getKey = ({ message }: GroupedMessage): string => message.key;
 const getItemType = ({ message }: GroupedMessage): string => message.content.kind;
@@ -63,32 +51,21 @@ function ScrollingMessages({ messages }: { messages: readonly Message[] }): Reac
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<GroupedMessage>>(null);
   const rows = useMemo(() => groupMessages(messages), [messages]);
-  const newestMessage = messages.at(-1);
-  const newestSortOrder = newestMessage?.sortOrder ?? 0;
+  const newestSortOrder = messages.at(-1)?.sortOrder ?? 0;
+  const { isAnchored, scrollToBottom, handleScroll, handleResize } = useBottomAnchor(listRef);
 
-  // The newest message at the moment when the user scrolled away, or null at the bottom.
-  const [seenSortOrder, setSeenSortOrder] = useState<number | null>(null);
-  const unseenCount =
-    seenSortOrder === null
-      ? 0
-      : messages.filter(({ direction, sortOrder }) => direction === "in" && sortOrder > seenSortOrder).length;
+  const [seenSortOrder, setSeenSortOrder] = useState(newestSortOrder);
+  if (isAnchored && seenSortOrder !== newestSortOrder) setSeenSortOrder(newestSortOrder);
+  const unseenMessages = messages.filter(({ sortOrder }) => sortOrder > seenSortOrder);
+  const unseenCount = unseenMessages.length;
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const distance = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    const isAtBottom = distance <= layoutMeasurement.height * BOTTOM_THRESHOLD;
-    setSeenSortOrder((sortOrder) => (isAtBottom ? null : (sortOrder ?? newestSortOrder)));
-  }
-
-  const followedSortOrder = useRef(newestSortOrder);
+  const hasUnseenOwnMessage = unseenMessages.some(({ direction }) => direction === "out");
   useEffect(() => {
-    const isNew = newestSortOrder > followedSortOrder.current;
-    followedSortOrder.current = newestSortOrder;
-    if (isNew && newestMessage?.direction === "out") listRef.current?.scrollToEnd({ animated: false });
-  }, [newestSortOrder, newestMessage?.direction]);
+    if (hasUnseenOwnMessage) scrollToBottom(false);
+  }, [hasUnseenOwnMessage, scrollToBottom]);
 
   return (
-    <View style={styles.container}>
+    <View onLayout={handleResize} style={styles.container}>
       <FlashList
         ref={listRef}
         data={rows}
@@ -99,11 +76,12 @@ function ScrollingMessages({ messages }: { messages: readonly Message[] }): Reac
         onStartReached={conversation.loadOlderMessages}
         onStartReachedThreshold={1}
         onScroll={handleScroll}
+        onContentSizeChange={handleResize}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {seenSortOrder !== null && (
+      {!isAnchored && (
         <Button
           label={
             unseenCount > 0
@@ -113,7 +91,7 @@ function ScrollingMessages({ messages }: { messages: readonly Message[] }): Reac
           icon={ArrowDownIcon}
           variant={unseenCount > 0 ? "primary" : "neutral"}
           size="small"
-          onPress={() => listRef.current?.scrollToEnd({ animated: !isMotionReduced })}
+          onPress={() => scrollToBottom(!isMotionReduced)}
           style={styles.newestButton}
         />
       )}

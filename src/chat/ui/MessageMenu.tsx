@@ -3,18 +3,25 @@ import { LinkIcon } from "phosphor-react-native/src/icons/Link";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 import { MenuSheet, type MenuItem } from "../../ui/MenuSheet";
 import { useAction } from "../../ui/useAction";
 import { useServices } from "../../ui/useServices";
 import type { Message } from "../chatTypes";
+import { describeMessage } from "../describeMessage";
 import { splitLinks } from "../links";
 import { hasAttachment, isAttachmentStored } from "../message";
 import { useOpenLink } from "./LinkedText";
 import { useChatContext } from "./useChatContext";
 
 const MAX_LINK_ITEMS = 5;
-const MAX_LINK_LABEL_LENGTH = 60;
+const MAX_EXCERPT_LENGTH = 60;
+
+function truncateText(text: string): string {
+  const excerpt = [...splitGraphemes(text)].slice(0, MAX_EXCERPT_LENGTH).join("");
+  return excerpt === text ? text : `${excerpt}…`;
+}
 
 export function MessageMenu({ message, onClose }: { message: Message | null; onClose(): void }): ReactNode {
   const { t } = useTranslation();
@@ -38,9 +45,7 @@ export function MessageMenu({ message, onClose }: { message: Message | null; onC
   function listLinkItems(text: string): MenuItem[] {
     const urls = new Set(splitLinks(text).flatMap(({ url }) => url ?? []));
     return [...urls].slice(0, MAX_LINK_ITEMS).map((url) => ({
-      label: t("chat.list.openLink", {
-        url: url.length > MAX_LINK_LABEL_LENGTH ? `${url.slice(0, MAX_LINK_LABEL_LENGTH)}…` : url,
-      }),
+      label: t("chat.list.openLink", { url: truncateText(url) }),
       icon: LinkIcon,
       onPress: () => openLink(url),
     }));
@@ -69,7 +74,7 @@ export function MessageMenu({ message, onClose }: { message: Message | null; onC
   return (
     <MenuSheet
       isOpen={message !== null}
-      title={t("chat.list.options")}
+      title={message ? truncateText(describeMessage(message)) : undefined}
       items={message ? listItems(message) : []}
       onClose={onClose}
     />

@@ -15,7 +15,7 @@ const LOCK_DISTANCE = 72;
 const HELD_SCALE = 1.35;
 const ACTIVATE_ACTION = [{ name: "activate" }];
 
-/** Hold to record, slide left to cancel, slide up to let go. A screen reader's double tap needs no hold. */
+/** Hold to record, slide left to cancel, slide up to lock. A screen reader's double tap needs no hold. */
 export function RecordButton({ recording }: { recording: VoiceRecording }): ReactNode {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
@@ -74,7 +74,7 @@ export function RecordButton({ recording }: { recording: VoiceRecording }): Reac
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tones }) => ({
+const useStyles = createThemedStyles(({ tones }) => ({
   touchTarget: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET },
   disc: {
     flex: 1,
@@ -91,9 +91,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     alignItems: "center",
     gap: SPACING.xs,
     padding: SPACING.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
     borderRadius: RADII.pill,
-    backgroundColor: colors.surface,
+    backgroundColor: tones.neutral.solid,
   },
 }));

@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomLeftRadius: RADII.card,
     backgroundColor: colors.surface,
   },
-  heldBar: { paddingLeft: SPACING.md, paddingRight: SPACING.lg },
+  heldBar: { paddingLeft: SPACING.md, paddingRight: SPACING.xl },
   group: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   waveform: { flex: 1, minWidth: 32 },
   hint: { flexShrink: 1 },
