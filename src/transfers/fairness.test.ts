@@ -2,7 +2,13 @@ import { expect, test } from "vitest";
 
 import { createFakeNetwork } from "../../test/support/fakeSocketPair";
 import { connectDevices, createTestDevice } from "../../test/support/testDevice";
-import { CHUNK, createSource, createTransferPair, startTransfer } from "../../test/support/transferHelpers";
+import {
+  CHUNK,
+  createSource,
+  createTransferPair,
+  getBatch,
+  startTransfer,
+} from "../../test/support/transferHelpers";
 import { waitUntil } from "../../test/support/waitUntil";
 import { MAX_UNACKNOWLEDGED_CHUNKS } from "../common/limits";
 
@@ -75,4 +81,14 @@ test("a sender without acknowledgements stops at the window", async () => {
   );
 
   expect(countSentChunks()).toBe(MAX_UNACKNOWLEDGED_CHUNKS);
+});
+
+test("a small file is verified while the large one after it is still being sent", async () => {
+  const { sender, receiver, getSenderSocket } = await createTransferPair();
+  getSenderSocket().interceptFrames((frame) => (frame.id.endsWith("_1") ? null : frame));
+
+  await startTransfer(sender, receiver, [createSource("small", 100), createSource("large", 20 * CHUNK)]);
+  await waitUntil(() => getBatch(sender, receiver)?.doneCount);
+
+  expect(getBatch(sender, receiver)).toMatchObject({ state: "transferring", doneCount: 1 });
 });

@@ -1,4 +1,4 @@
-import { createHash } from "node:crypto";
+import { createHash, hash } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
 import { setImmediate } from "node:timers/promises";
@@ -6,6 +6,7 @@ import { setImmediate } from "node:timers/promises";
 import type { FileHandle, FileSystem } from "../../../src/platform/fileSystem";
 
 const HASH_READ_BYTES = 1024 * 1024;
+const smallFileBuffer = Buffer.allocUnsafeSlow(HASH_READ_BYTES);
 
 function openFile(filePath: string, mode: "read" | "write"): FileHandle {
   const descriptor = fs.openSync(filePath, mode === "read" ? "r" : "r+");
@@ -25,28 +26,34 @@ function openFile(filePath: string, mode: "read" | "write"): FileHandle {
 
 /** Reads the next block on the thread pool while it hashes the current one. */
 async function hashLargeFile(filePath: string): Promise<string> {
-  const hash = createHash("sha256");
+  const hasher = createHash("sha256");
   const file = await fs.promises.open(filePath);
   try {
     let block = await file.read(Buffer.allocUnsafeSlow(HASH_READ_BYTES));
     let spareBuffer = Buffer.allocUnsafeSlow(HASH_READ_BYTES);
     while (block.bytesRead > 0) {
       const nextBlock = file.read(spareBuffer);
-      hash.update(block.buffer.subarray(0, block.bytesRead));
+      hasher.update(block.buffer.subarray(0, block.bytesRead));
       spareBuffer = block.buffer;
       block = await nextBlock;
     }
   } finally {
     await file.close();
   }
-  return hash.digest("hex");
+  return hasher.digest("hex");
 }
 
 async function hashFile(filePath: string): Promise<string> {
   // As on a phone, the result arrives in a later task.
   await setImmediate();
-  if (fs.statSync(filePath).size > HASH_READ_BYTES) return hashLargeFile(filePath);
-  return createHash("sha256").update(fs.readFileSync(filePath)).digest("hex");
+  const descriptor = fs.openSync(filePath, "r");
+  try {
+    const byteCount = fs.readSync(descriptor, smallFileBuffer);
+    if (byteCount === smallFileBuffer.length) return await hashLargeFile(filePath);
+    return hash("sha256", smallFileBuffer.subarray(0, byteCount));
+  } finally {
+    fs.closeSync(descriptor);
+  }
 }
 
 export function createNodeFileSystem(

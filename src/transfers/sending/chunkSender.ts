@@ -74,8 +74,8 @@ export class ChunkSender implements ChunkSource {
   }
 
   removeFile(file: FileRecord): void {
-    const wasReady = this.forgetCursor(file);
-    if (wasReady && !this.hasChunk()) this.sendFileDone();
+    // The group may have been waiting for this file.
+    if (this.forgetCursor(file)) this.sendFileDone();
   }
 
   close(): void {
@@ -151,9 +151,13 @@ export class ChunkSender implements ChunkSource {
     this.readyCursors.delete(cursor);
     this.sentCursors.push(cursor);
     this.sentBytes += cursor.file.sizeBytes;
-    const isGroupFull =
-      this.sentCursors.length >= MAX_FILES_PER_FILE_DONE || this.sentBytes >= MAX_BYTES_PER_FILE_DONE;
-    if (isGroupFull || !this.hasChunk()) this.sendFileDone();
+    // A finished file never waits behind a large one.
+    const [nextCursor] = this.readyCursors;
+    const canAddNextFile =
+      nextCursor !== undefined &&
+      this.sentCursors.length < MAX_FILES_PER_FILE_DONE &&
+      this.sentBytes + nextCursor.file.sizeBytes <= MAX_BYTES_PER_FILE_DONE;
+    if (!canAddNextFile) this.sendFileDone();
   }
 
   private sendFileDone(): void {
