@@ -42,6 +42,9 @@ export function LibraryScreen(): ReactNode {
   const [menuGroup, setMenuGroup] = useState<DeviceGroup | null>(null);
   const [editedPeerId, setEditedPeerId] = useState<string | null>(null);
   const [deletedPeer, setDeletedPeer] = useState<Peer | null>(null);
+  const [swipedPeerId, setSwipedPeerId] = useState<string | null>(null);
+  const isSheetOpen = isCreatingGroup || menuGroup !== null || editedPeerId !== null || deletedPeer !== null;
+  if (isSheetOpen && swipedPeerId !== null) setSwipedPeerId(null);
 
   const emptyState = (
     <EmptyState
@@ -83,11 +86,15 @@ export function LibraryScreen(): ReactNode {
             ) : (
               <SavedDeviceRow
                 peer={item.peer}
+                isSwiped={item.peer.id === swipedPeerId}
+                onSwipeStart={() => setSwipedPeerId(item.peer.id)}
+                onSwipeClose={() => setSwipedPeerId((peerId) => (peerId === item.peer.id ? null : peerId))}
                 onEdit={() => setEditedPeerId(item.peer.id)}
                 onDelete={() => setDeletedPeer(item.peer)}
               />
             )
           }
+          onScrollBeginDrag={() => setSwipedPeerId(null)}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={contentInset}
           ListFooterComponent={sections.every(({ devices }) => devices.length === 0) ? emptyState : null}

@@ -8,6 +8,7 @@ import {
   addNearbyDevices,
   answerOnDevice,
   clickSheetButton,
+  getDeviceRow,
   openConnectLink,
   waitForSheetText,
 } from "./nearbyDevices";
@@ -84,6 +85,17 @@ test("Connect by IP names the cause of an error, then takes a pasted address and
   await clickSheetButton(page, "Connect");
 
   await waitForSheetText(page, "Waiting for approval…");
+});
+
+test("a sheet that opens while another closes stays open", async () => {
+  const page = await openPhoneNearTablet();
+  await getDeviceRow(page, "Tablet").waitFor();
+  await clickButton(page, "Can’t find a device?");
+
+  await clickSheetButton(page, "Show my code");
+  await page.getByText("Pause your VPN").waitFor({ state: "detached" });
+
+  await page.getByRole("dialog", { name: "My code" }).getByRole("button", { name: "Done" }).hover();
 });
 
 test("without Wi-Fi, the banner shows and Connect by IP stays available", async () => {

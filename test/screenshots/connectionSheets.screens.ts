@@ -42,6 +42,8 @@ test("the request sheets", async () => {
   await page.setViewportSize({ width: 320, height: 568 });
   await requestFromDevice(page, "Meeting room whiteboard tablet");
   await captureSheet(page, "request-small", "Decline");
+  await page.setViewportSize({ width: 834, height: 1194 });
+  await captureScreen(page, "request-tablet");
 });
 
 test("the waiting sheets", async () => {

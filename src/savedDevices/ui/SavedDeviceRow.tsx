@@ -25,6 +25,10 @@ const CLOCK_INTERVAL_MS = 60_000;
 
 export interface SavedDeviceRowProps {
   peer: Peer;
+  /** True from the start of a swipe until the actions close. Setting it to false closes them. */
+  isSwiped: boolean;
+  onSwipeStart(): void;
+  onSwipeClose(): void;
   onEdit(): void;
   onDelete(): void;
 }
@@ -38,14 +42,20 @@ function usePresence(peerId: string): "connected" | "nearby" | "offline" {
   return isNearby ? "nearby" : "offline";
 }
 
-export function SavedDeviceRow({ peer, onEdit, onDelete }: SavedDeviceRowProps): ReactNode {
+export function SavedDeviceRow({
+  peer,
+  isSwiped,
+  onSwipeStart,
+  onSwipeClose,
+  onEdit,
+  onDelete,
+}: SavedDeviceRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const connect = useConnect();
   const presence = usePresence(peer.id);
   const now = useNow(CLOCK_INTERVAL_MS);
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const isSwipedRef = useRef(false);
   const name = peer.displayName;
   const state =
     presence === "offline"
@@ -53,43 +63,29 @@ export function SavedDeviceRow({ peer, onEdit, onDelete }: SavedDeviceRowProps):
       : t(`library.device.${presence}`);
 
   // FlashList reuses a row for another device, which must not inherit its open actions.
+  useEffect(() => swipeableRef.current?.reset(), [peer.id]);
   useEffect(() => {
-    swipeableRef.current?.reset();
-    isSwipedRef.current = false;
-  }, [peer.id]);
+    const swipeable = swipeableRef.current;
+    if (isSwiped) return () => swipeable?.close();
+  }, [isSwiped]);
 
   /** The release that ends a swipe, and the tap that closes the actions, are not presses of the row. */
   function runRowAction(action: () => void): void {
-    if (!isSwipedRef.current) action();
-  }
-
-  function runSwipeAction(action: () => void): void {
-    swipeableRef.current?.close();
-    action();
+    if (!isSwiped) action();
   }
 
   return (
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
-      onSwipeableClose={() => (isSwipedRef.current = false)}
+      onSwipeableOpenStartDrag={onSwipeStart}
+      onSwipeableClose={onSwipeClose}
       childrenContainerStyle={styles.row}
       renderRightActions={() => (
         // A screen reader uses the row's accessibility actions instead.
         <View aria-hidden style={styles.actions}>
-          <SwipeAction
-            icon={PencilSimpleIcon}
-            label={t("library.edit")}
-            tone="accent"
-            onPress={() => runSwipeAction(onEdit)}
-          />
-          <SwipeAction
-            icon={TrashIcon}
-            label={t("common.delete")}
-            tone="danger"
-            onPress={() => runSwipeAction(onDelete)}
-          />
+          <SwipeAction icon={PencilSimpleIcon} label={t("library.edit")} tone="accent" onPress={onEdit} />
+          <SwipeAction icon={TrashIcon} label={t("common.delete")} tone="danger" onPress={onDelete} />
         </View>
       )}
     >

@@ -1,7 +1,7 @@
 import { DeviceMobileIcon } from "phosphor-react-native/src/icons/DeviceMobile";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Avatar } from "../../ui/Avatar";
 import { Button } from "../../ui/Button";
@@ -16,6 +16,9 @@ import { Countdown } from "./Countdown";
 import { Pulse } from "./Pulse";
 import { SheetHeading } from "./SheetHeading";
 import { useAttemptSubject } from "./useAttemptSubject";
+
+/** In a shorter window the avatar would push Cancel off the screen. */
+const MIN_WINDOW_HEIGHT_FOR_AVATAR = 700;
 
 export interface AttemptProgressProps {
   attempt: OutgoingAttempt;
@@ -37,17 +40,20 @@ export function AttemptProgress({
   const { identity } = useServices();
   const { name, fingerprint } = useAttemptSubject(attempt);
   const [isHelpShown, setIsHelpShown] = useState(false);
+  const hasRoomForAvatar = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_AVATAR;
   return (
     <>
       <SheetHeading
         illustration={
-          <Pulse diameter={112}>
-            {fingerprint ? (
-              <Avatar fingerprint={fingerprint} size={72} />
-            ) : (
-              <IconDisc icon={DeviceMobileIcon} diameter={72} />
-            )}
-          </Pulse>
+          hasRoomForAvatar && (
+            <Pulse diameter={112}>
+              {fingerprint ? (
+                <Avatar fingerprint={fingerprint} size={72} />
+              ) : (
+                <IconDisc icon={DeviceMobileIcon} diameter={72} />
+              )}
+            </Pulse>
+          )
         }
         title={t(`sessions.waiting.${state.status}`)}
         message={t(`sessions.waiting.${state.status}Message`, { name })}
