@@ -74,11 +74,11 @@ test("20 failed probes in a row remove an entry", () => {
   expect(table.listEntries()).toEqual([]);
 });
 
-test("no sequence of announcements gives a fingerprint more than three entries", () => {
+test("no sequence of announcements gives a fingerprint more than three entries", async () => {
   const announcements = fc.array(fc.tuple(fc.nat(9), fc.constantFrom("known", "other"), fc.nat(9)), {
     size: "medium",
   });
-  fc.assert(
+  await fc.assert(
     fc.property(announcements, (sequence) => {
       const table = new AnnouncementTable();
       for (const [instance, fingerprint, port] of sequence)

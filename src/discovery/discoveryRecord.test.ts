@@ -70,8 +70,8 @@ test.each([
   expect(parseRecord({ txt: { name } })?.claim.name).toBe(expected);
 });
 
-test("any announced name becomes one non-empty line without control characters", () => {
-  fc.assert(
+test("any announced name becomes one non-empty line without control characters", async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: "binary" }), (name) => {
       expect(parseRecord({ txt: { name } })?.claim.name).toMatch(/^[^\p{Cc}\p{Bidi_Control}\p{Zl}\p{Zp}]+$/u);
     }),

@@ -47,9 +47,9 @@ test.each(["0", "65536", "-1", "1.5", "1e3"])("refuses port %j", (text) => {
   expect(parseEndpointInput("192.168.1.20", text)).toEqual({ field: "port", error: "invalidPort" });
 });
 
-test("reads back every address that the app displays", () => {
+test("reads back every address that the app displays", async () => {
   const endpoints = fc.record({ host: fc.ipV4(), port: fc.integer({ min: 1, max: 65535 }) });
-  fc.assert(
+  await fc.assert(
     fc.property(endpoints, (endpoint) => {
       expect(parseEndpointInput(formatEndpoint(endpoint), "")).toEqual({ endpoint });
     }),

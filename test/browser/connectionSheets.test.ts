@@ -63,7 +63,7 @@ test("a tap that lands as the next request appears does not answer it", async ()
 
   // The observer taps in the same task that shows the next request, however slow the machine is.
   await page.evaluate(() => {
-    const tapAccept = () => document.querySelector<HTMLElement>("[aria-label=Accept]")!.click();
+    const tapAccept = () => document.querySelector<HTMLElement>("[aria-label=Accept]")?.click();
     const observer = new MutationObserver(() => {
       if (!document.querySelector("[role=dialog]")?.textContent.includes("Laptop")) return;
       observer.disconnect();
@@ -210,7 +210,7 @@ test("a hostile name stays inside the list and the request sheet of a small phon
   await waitForSheetText(page, "W".repeat(30));
 
   for (const name of await page.getByText("W".repeat(30)).all()) {
-    const { x, width, height } = (await name.boundingBox())!;
+    const { x, width, height } = await name.evaluate((element) => element.getBoundingClientRect().toJSON());
     expect({ isInside: x >= 0 && x + width <= 320, isCompact: height <= 72 }).toEqual({
       isInside: true,
       isCompact: true,

@@ -92,10 +92,14 @@ export function waitForNoSheet(page: Page) {
   return page.locator("[role=dialog]").first().waitFor({ state: "detached" });
 }
 
+export function waitForNoToast(page: Page) {
+  return page.getByRole("alert").waitFor({ state: "detached" });
+}
+
 export async function swipeRowLeft(page: Page, name: string) {
   const row = getDeviceRow(page, name);
   await row.hover();
-  const { x, y, width, height } = (await row.boundingBox())!;
+  const { x, y, width, height } = await row.evaluate((element) => element.getBoundingClientRect().toJSON());
   await page.mouse.move(x + width - 20, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width - 220, y + height / 2, { steps: 10 });

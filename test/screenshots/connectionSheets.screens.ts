@@ -9,6 +9,7 @@ import {
   getDeviceRow,
   replaceStoredFingerprint,
   requestFromDevice,
+  waitForNoToast,
   waitForSheetText,
 } from "../browser/nearbyDevices";
 import { clickButton, openPhone } from "../browser/previewBrowser";
@@ -19,6 +20,7 @@ const FAILURES = Object.entries(sessionTexts.failure)
   .map(([failure]) => failure);
 
 async function captureSheet(page: Page, name: string, buttonName: string) {
+  await waitForNoToast(page);
   await page.getByRole("dialog").getByRole("button", { name: buttonName, disabled: false }).waitFor();
   await captureScreen(page, name);
 }

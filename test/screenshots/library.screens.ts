@@ -1,6 +1,6 @@
 import { test } from "vitest";
 
-import { addKnownDevice, clickSheetButton, swipeRowLeft } from "../browser/nearbyDevices";
+import { addKnownDevice, clickSheetButton, swipeRowLeft, waitForNoToast } from "../browser/nearbyDevices";
 import { addConnectedDevice, clickButton, openPhone, showSession } from "../browser/previewBrowser";
 import { captureScreen } from "./captureScreen";
 
@@ -36,6 +36,7 @@ test("the Library with devices", async () => {
     await preview.devices["Travel phone"].sessions.stop();
   }, peerIds);
   await page.getByRole("tab", { name: "Library" }).click();
+  await waitForNoToast(page);
   await captureScreen(page, "library-devices");
 
   await swipeRowLeft(page, "Hallway tablet");

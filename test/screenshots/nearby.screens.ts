@@ -7,6 +7,7 @@ import {
   getDeviceRow,
   openConnectLink,
   replaceStoredFingerprint,
+  waitForNoToast,
 } from "../browser/nearbyDevices";
 import { addConnectedDevice, clickButton, openPhone } from "../browser/previewBrowser";
 import { captureScreen } from "./captureScreen";
@@ -48,6 +49,7 @@ test("the Nearby list and its sheets", async () => {
   await replaceStoredFingerprint(page, await addKnownDevice(page, "Studio laptop"));
   await addNearbyDevices(page, ["Travel phone", "リビングのタブレット", "Meeting room whiteboard tablet"]);
   await getDeviceRow(page, "Travel phone").waitFor();
+  await waitForNoToast(page);
   await captureScreen(page, "nearby-devices");
 
   await clickButton(page, "Sort by: Saved first");
