@@ -18,6 +18,7 @@ export default defineConfig({
           testTimeout: 60_000,
         },
       },
+      { test: { name: "fixtures", include: ["test/compatibility/*.generate.ts"], testTimeout: 60_000 } },
       { test: { name: "browser", include: ["test/browser/**/*.test.ts"], ...PREVIEW_PROJECT } },
       { test: { name: "screenshots", include: ["test/screenshots/**/*.screens.ts"], ...PREVIEW_PROJECT } },
       {
