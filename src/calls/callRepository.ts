@@ -4,11 +4,13 @@ import { callRecordSchema, type CallRecord } from "./callTypes";
 
 export const MAX_RECENT_CALLS_PER_PEER = 50;
 
+const NEWEST_SORT_ORDER = "(SELECT COALESCE(MAX(sort_order), 0) FROM calls WHERE peer_id = ?)";
+
 export interface CallRepository {
   /** Newest first, by order of insertion, so that a clock change does not reorder them. */
   listCalls(peerId: string): CallRecord[];
-  /** Also deletes the peer's calls beyond MAX_RECENT_CALLS_PER_PEER. */
-  addCall(call: CallRecord): void;
+  /** Inserts or replaces the call, and deletes the peer's calls beyond MAX_RECENT_CALLS_PER_PEER. */
+  saveCall(call: CallRecord): void;
 }
 
 export function createCallRepository({ database, cipher, runInTransaction }: Storage): CallRepository {
@@ -19,24 +21,18 @@ export function createCallRepository({ database, cipher, runInTransaction }: Sto
           peerId,
         ])
         .flatMap((row) => cipher.decrypt("calls", row, callRecordSchema) ?? []),
-    addCall(call) {
+    saveCall(call) {
       const { nonce, body } = cipher.encrypt("calls", call.id, callRecordSchema.parse(call));
       runInTransaction(() => {
-        const [newestRow] = database.query<{ sortOrder: number | null }>(
-          "SELECT MAX(sort_order) AS sortOrder FROM calls WHERE peer_id = ?",
-          [call.peerId],
+        database.run(
+          `INSERT INTO calls (id, peer_id, sort_order, nonce, body) VALUES (?, ?, ${NEWEST_SORT_ORDER} + 1, ?, ?)
+           ON CONFLICT (id) DO UPDATE SET nonce = excluded.nonce, body = excluded.body`,
+          [call.id, call.peerId, call.peerId, nonce, body],
         );
-        const sortOrder = (newestRow?.sortOrder ?? 0) + 1;
-        database.run("INSERT INTO calls (id, peer_id, sort_order, nonce, body) VALUES (?, ?, ?, ?, ?)", [
-          call.id,
+        database.run(`DELETE FROM calls WHERE peer_id = ? AND sort_order <= ${NEWEST_SORT_ORDER} - ?`, [
           call.peerId,
-          sortOrder,
-          nonce,
-          body,
-        ]);
-        database.run("DELETE FROM calls WHERE peer_id = ? AND sort_order <= ?", [
           call.peerId,
-          sortOrder - MAX_RECENT_CALLS_PER_PEER,
+          MAX_RECENT_CALLS_PER_PEER,
         ]);
       });
     },

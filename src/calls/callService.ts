@@ -48,7 +48,9 @@ export function createCallService(context: ServiceContext): CallService {
       onSpeakingChange: isPeerSpeaking.set,
     });
     const { call } = ongoingCall;
+    history.trackOngoingCall(call);
     alerts.startCall(call);
+    prompt.set(null);
     lastCall.set(null);
     current.set(call);
   }
@@ -59,6 +61,8 @@ export function createCallService(context: ServiceContext): CallService {
       ongoingCall = null;
       history.addCall(call);
       lastCall.set(call);
+    } else if (call.state !== previousCall.state) {
+      history.trackOngoingCall(call);
     }
     alerts.updateCall(call, previousCall);
     current.set(isFinished ? null : call);
