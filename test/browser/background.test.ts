@@ -70,6 +70,20 @@ it("connects back and opens the session when an expired invitation is tapped", a
   expect(new URL(page.url()).searchParams.get("peerId")).toBe(peerId);
 });
 
+it("hides the offer to reconnect during a call, whose button has the same position", async () => {
+  const page = await openIphone();
+  await addConnectedDevice(page, DEVICE_NAME);
+  await suspendAndReturn(page);
+  const otherPeerId = await addConnectedDevice(page, "Work phone");
+  const bannerTitle = page.getByText(`Disconnected from ${DEVICE_NAME}`);
+  await bannerTitle.waitFor();
+
+  await page.evaluate((id) => preview.phone.calls.placeCall(id), otherPeerId);
+
+  await page.getByRole("button", { name: "Return to the call with Work phone" }).waitFor();
+  expect(await bannerTitle.count()).toBe(0);
+});
+
 it("reconnects and offers the interrupted file again with one tap after suspension", async () => {
   const page = await openIphone();
   await addConnectedDevice(page, DEVICE_NAME);

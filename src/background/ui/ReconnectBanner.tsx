@@ -10,7 +10,7 @@ import { Button } from "../../ui/Button";
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from "../../ui/theme";
 import { usePeer } from "../../ui/usePeer";
 import { useServices } from "../../ui/useServices";
-import { useStore } from "../../ui/useStore";
+import { useStore, useStoreSelector } from "../../ui/useStore";
 import { useTabBarLayout } from "../../ui/useTabBarLayout";
 import { ReconnectButton } from "./ReconnectButton";
 import { useHasInterruptedTransfers } from "./useHasInterruptedTransfers";
@@ -18,14 +18,16 @@ import { useHasInterruptedTransfers } from "./useHasInterruptedTransfers";
 /** Floats above the tab bar. The Session screen has its own banner with the same button. */
 export function ReconnectBanner(): ReactNode {
   const { t } = useTranslation();
-  const { background, platform } = useServices();
+  const { background, calls, platform } = useServices();
   const { reservedHeight } = useTabBarLayout();
   const isTabVisible = useSegments()[0] === "(tabs)";
   const hasLan = useStore(platform.lanMonitor).length > 0;
   const peerIds = useStore(background.interruptedPeerIds);
   const firstPeer = usePeer(peerIds[0] ?? "");
   const hasTransfers = useHasInterruptedTransfers(peerIds);
-  if (!firstPeer || !hasLan || !isTabVisible) return null;
+  // The minimised call has the same position.
+  const isInCall = useStoreSelector(calls.current, (call) => call !== null);
+  if (!firstPeer || !hasLan || !isTabVisible || isInCall) return null;
 
   const title =
     peerIds.length === 1
