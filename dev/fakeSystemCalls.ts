@@ -16,6 +16,7 @@ export interface FakeSystemCalls extends SystemCalls {
   availability: SystemCallAvailability;
   /** The calls that have been started and not ended, by id. */
   calls: Map<string, FakeSystemCall>;
+  isProximitySensorEnabled: boolean;
   /** An action of the user on the system's screen. */
   emit(event: SystemCallEvent): void;
 }
@@ -32,6 +33,7 @@ export function createFakeSystemCalls(availability: SystemCallAvailability): Fak
   const systemCalls: FakeSystemCalls = {
     availability,
     calls,
+    isProximitySensorEnabled: false,
     emit: events.emit,
     onEvent: events.subscribe,
     getAvailability: async () => systemCalls.availability,
@@ -46,6 +48,9 @@ export function createFakeSystemCalls(availability: SystemCallAvailability): Fak
     reportConnected: (callId) => updateCall(callId, { state: "connected" }),
     setMuted: (callId, isMuted) => updateCall(callId, { isMuted }),
     setSpeakerOn: (callId, isSpeakerOn) => updateCall(callId, { isSpeakerOn }),
+    setProximitySensorEnabled(isEnabled) {
+      systemCalls.isProximitySensorEnabled = isEnabled;
+    },
     resume: (callId) => events.emit({ type: "hold", callId, isHeld: false }),
     endCall: (callId) => void calls.delete(callId),
   };

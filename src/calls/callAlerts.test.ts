@@ -176,3 +176,42 @@ it("plays ringback to the caller until the call is answered", async () => {
 
   expect(caller.callTones.tone).toBeNull();
 });
+
+describe("the proximity sensor", () => {
+  it("is enabled for the caller, but not for the callee, while the call rings", async () => {
+    const { caller, callee } = await createCallDevices();
+
+    await ringDevice(caller, callee);
+
+    expect(caller.systemCalls.isProximitySensorEnabled).toBe(true);
+    expect(callee.systemCalls.isProximitySensorEnabled).toBe(false);
+  });
+
+  it("is enabled for the callee after the answer", async () => {
+    const { caller, callee } = await createCallDevices();
+
+    await connectCall(caller, callee);
+
+    expect(callee.systemCalls.isProximitySensorEnabled).toBe(true);
+  });
+
+  it("is disabled on the speaker", async () => {
+    const { caller, callee } = await createCallDevices();
+    await connectCall(caller, callee);
+
+    caller.calls.setSpeakerOn(true);
+
+    expect(caller.systemCalls.isProximitySensorEnabled).toBe(false);
+  });
+});
+
+it("closes the calling account prompt when a call arrives", async () => {
+  const { caller, callee } = await createCallDevices();
+  callee.systemCalls.availability = "needsAccount";
+  await callee.calls.placeCall(caller.id);
+  expect(callee.calls.prompt.get()?.kind).toBe("callingAccount");
+
+  await ringDevice(caller, callee);
+
+  expect(callee.calls.prompt.get()).toBeNull();
+});

@@ -16,6 +16,10 @@ const END_CAUSES: Record<EndReason, SystemCallEndCause> = {
   sessionLost: "failed",
 };
 
+function usesEarpiece(call: Call): boolean {
+  return call.endReason === null && !isAwaitingAnswer(call) && !call.isSpeakerOn && !call.isHeld;
+}
+
 /** Presents the current call outside the app's screens: the system's call, tones and the notification. */
 export interface CallAlerts {
   startCall(call: Call): void;
@@ -87,9 +91,11 @@ export function createCallAlerts({ platform, peers }: ServiceContext): CallAlert
     startCall(call) {
       ringingCallId = call.id;
       notifications.dismiss({ kind: "missedCall", peerId: call.peerId });
+      systemCalls.setProximitySensorEnabled(usesEarpiece(call));
       void startSystemCall(call);
     },
     updateCall(call, previousCall) {
+      systemCalls.setProximitySensorEnabled(usesEarpiece(call));
       if (call.state === previousCall.state) return;
       if (previousCall.state === "ringing") stopRinging(call);
       if (call.state === "connecting") systemCalls.reportAnswered(call.id);

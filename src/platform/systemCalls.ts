@@ -34,6 +34,8 @@ export interface SystemCalls {
   reportConnected(callId: string): void;
   setMuted(callId: string, isMuted: boolean): void;
   setSpeakerOn(callId: string, isSpeakerOn: boolean): void;
+  /** While enabled, the screen is off and ignores touches whenever the phone is held to the ear. */
+  setProximitySensorEnabled(isEnabled: boolean): void;
   resume(callId: string): void;
   endCall(callId: string, cause: SystemCallEndCause): void;
   onEvent: Subscribe<SystemCallEvent>;

@@ -87,12 +87,14 @@ export async function expectCallReleased(...devices: CallDevice[]) {
       openMicrophoneCount: device.callMedia.connections.filter(({ isClosed }) => !isClosed).length,
       isMuted: device.calls.lastCall.get()?.isMuted ?? false,
       systemCallCount: device.systemCalls.calls.size,
+      isProximitySensorEnabled: device.systemCalls.isProximitySensorEnabled,
       tone: device.callTones.tone,
       isNotificationRinging: device.notifications.visible.get().some(({ kind }) => kind === "call"),
     }).toEqual({
       openMicrophoneCount: 0,
       isMuted: false,
       systemCallCount: 0,
+      isProximitySensorEnabled: false,
       tone: null,
       isNotificationRinging: false,
     });

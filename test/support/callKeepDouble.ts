@@ -46,6 +46,8 @@ export function loadSystemCalls(os: "ios" | "android") {
   const audioSession = { audioSessionDidActivate: jest.fn(), audioSessionDidDeactivate: jest.fn() };
   const setAudioModeAsync = jest.fn(async (_mode: object) => {});
   jest.doMock("react-native-webrtc", () => ({ RTCAudioSession: audioSession }));
+  const proximitySensor = { setEnabled: jest.fn(async (_isEnabled: boolean) => {}) };
+  jest.doMock("../../modules/proximity-sensor", () => ({ ProximitySensor: proximitySensor }));
   jest.doMock("expo-audio", () => ({ setAudioModeAsync }));
 
   const { createNativeSystemCalls } = jest.requireActual<typeof NativeSystemCalls>(
@@ -57,5 +59,14 @@ export function loadSystemCalls(os: "ios" | "android") {
 
   const emitNativeEvent = (name: string, payload?: object) =>
     reactNative.DeviceEventEmitter.emit(`RNCallKeep${name}`, payload);
-  return { systemCalls, events, nativeModule, audioSession, setAudioModeAsync, emitNativeEvent, reactNative };
+  return {
+    systemCalls,
+    events,
+    nativeModule,
+    audioSession,
+    proximitySensor,
+    setAudioModeAsync,
+    emitNativeEvent,
+    reactNative,
+  };
 }

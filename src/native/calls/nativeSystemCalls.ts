@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import RNCallKeep, { CONSTANTS } from "react-native-callkeep";
 import { RTCAudioSession } from "react-native-webrtc";
 
+import { ProximitySensor } from "../../../modules/proximity-sensor";
 import { createEmitter } from "../../common/emitter";
 import { getErrorMessage, type Logger } from "../../common/logger";
 import type {
@@ -25,14 +26,16 @@ interface TrackedCall extends SystemCallDetails {
   /** True while CallKit or Telecom has the call. */
   isInSystem: boolean;
   isAnswered: boolean;
+  isConnected: boolean;
   hasAudioMode: boolean;
+  /** Android has one mute state for all calls, so this call resets it only if it has set it. */
+  hasMutedDevice: boolean;
 }
 
 function endSystemCall(callId: string, cause: SystemCallEndCause): void {
   const { FAILED, REMOTE_ENDED, UNANSWERED } = CONSTANTS.END_CALL_REASONS;
   if (Platform.OS === "android") {
-    // The mute state is the device's. Every other reason plays a tone or offers to dial the handle.
-    RNCallKeep.setMutedCall(callId, false);
+    // Every other reason plays a tone or writes the handle to the system's call log.
     RNCallKeep.reportEndCallWithUUID(callId, REMOTE_ENDED);
   } else if (cause === "local") {
     RNCallKeep.endCall(callId);
@@ -89,6 +92,11 @@ export function createNativeSystemCalls(logger: Logger): SystemCalls {
     events.emit({ type: "displayFailed", callId });
   }
 
+  function activateOutgoingCall({ callId }: TrackedCall): void {
+    RNCallKeep.reportConnectedOutgoingCallWithUUID(callId);
+    RNCallKeep.setCurrentCallActive(callId);
+  }
+
   RNCallKeep.addEventListener("answerCall", ({ callUUID }) => {
     const call = findCall(callUUID);
     if (!call || call.isAnswered) return;
@@ -102,9 +110,12 @@ export function createNativeSystemCalls(logger: Logger): SystemCalls {
   RNCallKeep.addEventListener("didPerformSetMutedCallAction", ({ callUUID, muted }) =>
     events.emit({ type: "mute", callId: callUUID, isMuted: muted }),
   );
-  RNCallKeep.addEventListener("didToggleHoldCallAction", ({ callUUID, hold }) =>
-    events.emit({ type: "hold", callId: callUUID, isHeld: hold }),
-  );
+  RNCallKeep.addEventListener("didToggleHoldCallAction", ({ callUUID, hold }) => {
+    const call = findCall(callUUID);
+    // The mute state now belongs to the call that has taken over.
+    if (call && hold) call.hasMutedDevice = false;
+    events.emit({ type: "hold", callId: callUUID, isHeld: hold });
+  });
   // iOS sends no callUUID and spells the route "Speaker"; Android spells it "SPEAKER".
   RNCallKeep.addEventListener("didChangeAudioRoute", ({ output, callUUID = currentCall?.callId }) => {
     const isSpeakerOn = output.toLowerCase() === "speaker";
@@ -114,9 +125,11 @@ export function createNativeSystemCalls(logger: Logger): SystemCalls {
     if (error) reportDisplayFailure(callUUID);
     else if (!findCall(callUUID)) endSystemCall(callUUID, "remote");
   });
-  // An unknown id is a call that ended while it was starting, or one dialled from Android's Phone app.
+  // The call may have ended or connected while the system was starting it.
   RNCallKeep.addEventListener("didReceiveStartCallAction", ({ callUUID }) => {
-    if (callUUID && !findCall(callUUID)) endSystemCall(callUUID, "local");
+    const call = findCall(callUUID);
+    if (call?.isConnected) activateOutgoingCall(call);
+    else if (callUUID && !call) endSystemCall(callUUID, "local");
   });
   RNCallKeep.addEventListener("didActivateAudioSession", RTCAudioSession.audioSessionDidActivate);
   RNCallKeep.addEventListener("didDeactivateAudioSession", RTCAudioSession.audioSessionDidDeactivate);
@@ -133,7 +146,14 @@ export function createNativeSystemCalls(logger: Logger): SystemCalls {
     onEvent: events.subscribe,
     async startCall(details) {
       const { callId, direction, peerName } = details;
-      const call: TrackedCall = { ...details, isInSystem: false, isAnswered: false, hasAudioMode: false };
+      const call: TrackedCall = {
+        ...details,
+        isInSystem: false,
+        isAnswered: false,
+        isConnected: false,
+        hasAudioMode: false,
+        hasMutedDevice: false,
+      };
       currentCall = call;
       if (direction === "outgoing") await enterCallAudioMode(call);
       if ((await getAvailability()) !== "available" || currentCall !== call) return false;
@@ -168,21 +188,30 @@ export function createNativeSystemCalls(logger: Logger): SystemCalls {
     },
     reportConnected(callId) {
       const call = findCall(callId);
-      if (!call?.isInSystem || call.direction === "incoming") return;
-      RNCallKeep.reportConnectedOutgoingCallWithUUID(callId);
-      RNCallKeep.setCurrentCallActive(callId);
+      if (call?.direction !== "outgoing") return;
+      call.isConnected = true;
+      if (call.isInSystem) activateOutgoingCall(call);
     },
     setMuted(callId, isMuted) {
-      if (findCall(callId)?.isInSystem) RNCallKeep.setMutedCall(callId, isMuted);
+      const call = findCall(callId);
+      if (!call?.isInSystem) return;
+      call.hasMutedDevice = isMuted && Platform.OS === "android";
+      RNCallKeep.setMutedCall(callId, isMuted);
     },
     setSpeakerOn(callId, isSpeakerOn) {
       RNCallKeep.setAudioRoute(callId, isSpeakerOn ? "Speaker" : "Phone").catch(logAudioFailure);
+    },
+    setProximitySensorEnabled(isEnabled) {
+      ProximitySensor.setEnabled(isEnabled).catch((error: unknown) =>
+        logger.warn(`Setting the proximity sensor to ${isEnabled} failed: ${getErrorMessage(error)}`),
+      );
     },
     resume: (callId) => RNCallKeep.setOnHold(callId, false),
     endCall(callId, cause) {
       const call = findCall(callId);
       if (!call) return;
       currentCall = null;
+      if (call.hasMutedDevice) RNCallKeep.setMutedCall(callId, false);
       if (call.isInSystem) endSystemCall(callId, cause);
       if (call.hasAudioMode) setAudioModeAsync({ playsInSilentMode: true }).catch(logAudioFailure);
     },
