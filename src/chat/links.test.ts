@@ -30,9 +30,9 @@ describe("splitLinks", () => {
     expect(findUrls(text)).toEqual([]);
   });
 
-  it("keeps every character of the text", () => {
+  it("keeps every character of the text", async () => {
     const unit = fc.constantFrom("http://", "https://", "a", ".", " ", "(", ")", "[", "]", "。", "\n", "😀");
-    fc.assert(
+    await fc.assert(
       fc.property(
         fc.string({ unit }),
         (text) =>

@@ -1,29 +1,25 @@
 import { expect, it, jest } from "@jest/globals";
+import type * as NobleAes from "@noble/ciphers/aes.js";
 
 import { webCryptoAesGcm } from "../../dev/webCryptoAesGcm";
 import { nativeAesGcm } from "./aesGcm";
 
-type Options = { additionalData: string };
+type Options = { additionalData: Uint8Array };
 
-// expo-crypto's own JavaScript runs, above a double of the native module that takes the same argument types.
-jest.mock("../../node_modules/expo-crypto/src/aes/ExpoCryptoAES", () => {
-  const { gcm } = jest.requireActual<typeof import("@noble/ciphers/aes.js")>("@noble/ciphers/aes.js");
-  const createCipher = (key: Uint8Array, nonce: Uint8Array, { additionalData }: Options) =>
-    gcm(key, nonce, Buffer.from(additionalData, "base64"));
+// expo-crypto's combined form is the nonce, the ciphertext and the tag.
+jest.mock("expo-crypto", () => {
+  const { gcm } = jest.requireActual<typeof NobleAes>("@noble/ciphers/aes.js");
   return {
-    __esModule: true,
-    default: {
-      EncryptionKey: Object.assign(class {}, { import: async (bytes: Uint8Array) => bytes }),
-      SealedData: Object.assign(class {}, { fromCombined: (bytes: Uint8Array) => bytes }),
-      async encryptAsync(plaintext: Uint8Array, key: Uint8Array, options: Options) {
-        const nonce = crypto.getRandomValues(new Uint8Array(12));
-        return {
-          combined: async () => Buffer.concat([nonce, createCipher(key, nonce, options).encrypt(plaintext)]),
-        };
-      },
-      decryptAsync: async (bytes: Uint8Array, key: Uint8Array, options: Options) =>
-        createCipher(key, bytes.subarray(0, 12), options).decrypt(bytes.subarray(12)),
+    AESEncryptionKey: { import: async (bytes: Uint8Array) => bytes },
+    AESSealedData: { fromCombined: (bytes: Uint8Array) => bytes },
+    async aesEncryptAsync(plaintext: Uint8Array, key: Uint8Array, { additionalData }: Options) {
+      const nonce = crypto.getRandomValues(new Uint8Array(12));
+      return {
+        combined: async () => Buffer.concat([nonce, gcm(key, nonce, additionalData).encrypt(plaintext)]),
+      };
     },
+    aesDecryptAsync: async (bytes: Uint8Array, key: Uint8Array, { additionalData }: Options) =>
+      gcm(key, bytes.subarray(0, 12), additionalData).decrypt(bytes.subarray(12)),
   };
 });
 

@@ -37,13 +37,13 @@ describe("msg payload", () => {
     expect(messageFrame.schema.safeParse(payload).success).toBe(false);
   });
 
-  it("accepts a payload with a random field value only if the value keeps its type", () => {
+  it("accepts a payload with a random field value only if the value keeps its type", async () => {
     const mutation = fc
       .constantFrom(...PAYLOADS)
       .chain((payload) =>
         fc.tuple(fc.constant(payload), fc.constantFrom(...Object.keys(payload)), fc.jsonValue()),
       );
-    fc.assert(
+    await fc.assert(
       fc.property(mutation, ([payload, field, value]) => {
         const { success } = messageFrame.schema.safeParse({ ...payload, [field]: value });
         return !success || typeof value === typeof payload[field as keyof typeof payload];

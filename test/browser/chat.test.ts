@@ -7,6 +7,7 @@ import {
   getInput,
   getRecordButton,
   holdMicrophone,
+  leaveChat,
   openChat,
   openMessageMenu,
   pickFromLibrary,
@@ -91,8 +92,7 @@ describe("the composer", () => {
     const { page, peerId } = await openChat();
     await getInput(page).fill("Half a thought");
 
-    await showSession(page, peerId, "call");
-    await getInput(page).waitFor({ state: "detached" });
+    await leaveChat(page, peerId);
     await showSession(page, peerId, "chat");
 
     expect(await getInput(page).inputValue()).toBe("Half a thought");
@@ -224,7 +224,7 @@ describe("messages", () => {
 
   it("scrolls back through every page of the history", async () => {
     const { page, peerId } = await openChat();
-    await showSession(page, peerId, "call");
+    await leaveChat(page, peerId);
     await receiveTexts(
       page,
       Array.from({ length: 130 }, (_, index) => `Line ${index}`),

@@ -14,6 +14,11 @@ export async function openChat(peerName = "Kitchen tablet") {
   return { page, peerId };
 }
 
+export async function leaveChat(page: Page, peerId: string) {
+  await showSession(page, peerId, "call");
+  await getInput(page).waitFor({ state: "detached" });
+}
+
 export async function sendText(page: Page, text: string) {
   await getInput(page).fill(text);
   await clickButton(page, "Send");

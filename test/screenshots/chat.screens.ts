@@ -6,6 +6,7 @@ import {
   getInput,
   getRecordButton,
   holdMicrophone,
+  leaveChat,
   openChat,
   openMessageMenu,
   pickFromLibrary,
@@ -136,8 +137,7 @@ it("captures failures", async () => {
   await clickButton(page, "Send");
   await page.getByRole("button", { name: "Retry" }).waitFor();
 
-  await showSession(page, peerId, "call");
-  await getInput(page).waitFor({ state: "detached" });
+  await leaveChat(page, peerId);
   await page.evaluate(() =>
     preview.phone.storage.database.run("UPDATE messages SET body = x'00' WHERE sort_order = 2"),
   );
