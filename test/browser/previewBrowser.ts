@@ -1,8 +1,8 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-import { chromium, type BrowserContext, type Page } from "playwright-core";
-import { expect, inject, onTestFinished } from "vitest";
+import { chromium, type Browser, type BrowserContext, type Page } from "playwright-core";
+import { afterAll, expect, inject, onTestFinished } from "vitest";
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
@@ -16,7 +16,7 @@ const CHROMIUM_ARGUMENTS = [
   "--autoplay-policy=no-user-gesture-required",
 ];
 
-export function findChromium() {
+function findChromium() {
   const candidates = (process.env.PATH ?? "")
     .split(path.delimiter)
     .flatMap((directory) =>
@@ -27,9 +27,16 @@ export function findChromium() {
   return executablePath;
 }
 
-/** Opens a browser whose tabs share one network. An uncaught error in any tab fails the test. */
+/** One Chromium process serves a whole test file. */
+let sharedBrowser: Promise<Browser> | undefined;
+afterAll(async () => (await sharedBrowser)?.close());
+
+/** Opens a new browser profile whose tabs share one network. An uncaught error in any tab fails the test. */
 export async function launchBrowser() {
-  const browser = await chromium.launch({ executablePath: findChromium(), args: CHROMIUM_ARGUMENTS });
+  const browser = await (sharedBrowser ??= chromium.launch({
+    executablePath: findChromium(),
+    args: CHROMIUM_ARGUMENTS,
+  }));
   const context = await browser.newContext({
     viewport: PHONE_VIEWPORT,
     deviceScaleFactor: 2,
@@ -39,7 +46,7 @@ export async function launchBrowser() {
   const uncaughtErrors: Error[] = [];
   context.on("weberror", (webError) => uncaughtErrors.push(webError.error()));
   onTestFinished(async () => {
-    await browser.close();
+    await context.close();
     expect(uncaughtErrors).toEqual([]);
   });
   return context;
