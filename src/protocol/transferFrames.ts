@@ -14,6 +14,18 @@ const MAX_CHUNK_COUNT = 2 ** 32;
 /** Leaves room for the file index in the id of a chunk frame. */
 export const BATCH_ID_PATTERN = /^[0-9A-Za-z-]{1,48}$/;
 
+/** The reasons that read the same on both sides. */
+export const SHARED_STOP_REASONS = [
+  "connectionLost",
+  "integrityFailed",
+  "notEnoughStorage",
+  "writeFailed",
+  "sourceMissing",
+  "sourceChanged",
+  "refused",
+  "declined",
+] as const;
+
 const nameSchema = z.string().max(MAX_NAME_LENGTH);
 const attemptSchema = z.int().nonnegative();
 const byteCountSchema = z
@@ -60,19 +72,7 @@ const ackSchema = z.object({ positions: positionsSchema, verified: fileIndexesSc
 const rejectSchema = z.object({
   from: z.enum(["sender", "receiver"]),
   attempt: attemptSchema,
-  reason: z
-    .enum([
-      "connectionLost",
-      "integrityFailed",
-      "notEnoughStorage",
-      "writeFailed",
-      "sourceMissing",
-      "sourceChanged",
-      "refused",
-      "declined",
-      "cancelled",
-    ])
-    .catch("refused"),
+  reason: z.enum([...SHARED_STOP_REASONS, "cancelled"]).catch("refused"),
   /** Absent if the whole batch stops. */
   indexes: fileIndexesSchema.optional(),
 });

@@ -14,6 +14,7 @@ import {
   hashSources,
   listPartialFiles,
   listTransfers,
+  startTransfer,
 } from "../../test/support/transferHelpers";
 import { waitUntil } from "../../test/support/waitUntil";
 import type { Frame, FrameType } from "../protocol/frameTypes";
@@ -116,6 +117,19 @@ test("fails as connectionLost when the receiver falls silent", async () => {
   await advanceUntil(() => getBatch(sender, receiver)?.state === "failed");
 
   expect(getBatch(sender, receiver)?.stopReason).toBe("connectionLost");
+});
+
+test("timeouts on a congested link queue no more than one window of chunks", async () => {
+  installFakeClock();
+  const { sender, receiver } = await createTransferPair();
+  const session = await waitUntil(() => sender.sessions.getSession(receiver.id));
+  const sendChunk = vi.spyOn(session, "sendChunk").mockReturnValue(new Promise(() => {}));
+  await startTransfer(sender, receiver, [createSource("a.bin", 20 * CHUNK)]);
+
+  const endTime = Date.now() + 60_000;
+  await advanceUntil(() => Date.now() >= endTime);
+
+  expect(sendChunk).toHaveBeenCalledTimes(8);
 });
 
 const eventArbitrary = fc.record({

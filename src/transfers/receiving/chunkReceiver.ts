@@ -92,7 +92,11 @@ export class ChunkReceiver {
     if (chunkIndex >= chunkCount)
       return `chunkIndex ${chunkIndex} is out of range for chunkCount ${chunkCount}`;
     if (bytes.length !== getChunkLength(sizeBytes, chunkIndex)) return `length ${bytes.length} is wrong`;
-    if (chunkIndex < transfer.nextChunkIndex) return `chunkIndex ${chunkIndex} is repeated`;
+    if (chunkIndex < transfer.nextChunkIndex) {
+      const { batch, replies } = this.options;
+      replies.acknowledgeChunk(batch.record.wireId, index, transfer.file.chunksDone, bytes.length);
+      return `chunkIndex ${chunkIndex} is repeated`;
+    }
     if (this.unwrittenBytes >= MAX_UNWRITTEN_BYTES) return "the window is exceeded";
     if (chunkIndex > transfer.nextChunkIndex) {
       if (!transfer.isRewinding) this.rewindSender([transfer]);

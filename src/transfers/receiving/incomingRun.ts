@@ -65,9 +65,9 @@ export class IncomingRun {
 
   /** Returns why the chunk was refused, or null. */
   receiveChunk(index: number, chunkIndex: number, bytes: Uint8Array): string | null {
-    const refusal = this.chunkReceiver.receiveChunk(index, chunkIndex, bytes);
-    if (refusal === null) this.stallTimer.markActivity();
-    return refusal;
+    // On a slow link a window of repeated chunks outlasts the timeout, and polling would repeat them again.
+    this.stallTimer.markActivity();
+    return this.chunkReceiver.receiveChunk(index, chunkIndex, bytes);
   }
 
   finishFiles(indexes: readonly number[]): void {

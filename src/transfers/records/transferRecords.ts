@@ -1,22 +1,11 @@
 import { z } from "zod";
 
-import { getChunkOffset } from "../../protocol/transferFrames";
+import { getChunkOffset, SHARED_STOP_REASONS } from "../../protocol/transferFrames";
 
 /** Files are stored in pages, because each encrypted record has a fixed cost in JavaScript. */
 export const FILES_PER_PAGE = 16;
 
-const stopReasonSchema = z.enum([
-  "connectionLost",
-  "integrityFailed",
-  "notEnoughStorage",
-  "writeFailed",
-  "sourceMissing",
-  "sourceChanged",
-  "refused",
-  "declined",
-  "cancelledLocally",
-  "cancelledByPeer",
-]);
+const stopReasonSchema = z.enum([...SHARED_STOP_REASONS, "cancelledLocally", "cancelledByPeer"]);
 
 const fileRecordSchema = z.object({
   index: z.number(),

@@ -6,7 +6,8 @@ const WINDOW_BYTES = MAX_UNACKNOWLEDGED_CHUNKS * CHUNK_SIZE_BYTES;
 export interface ChunkSource {
   /** An urgent source goes ahead of the others. */
   readonly isUrgent: boolean;
-  readonly unacknowledgedBytes: number;
+  /** The part of the window that this source occupies. */
+  readonly bytesInFlight: number;
   hasChunk(): boolean;
   /** Resolves once the chunk has been read and queued. Never rejects. */
   sendChunk(): Promise<void>;
@@ -40,8 +41,7 @@ export class ChunkScheduler {
 
   private chooseSource(): ChunkSource | undefined {
     const sources = [...this.sources];
-    if (sources.reduce((sum, source) => sum + source.unacknowledgedBytes, 0) >= WINDOW_BYTES)
-      return undefined;
+    if (sources.reduce((sum, source) => sum + source.bytesInFlight, 0) >= WINDOW_BYTES) return undefined;
     const readySources = sources.filter((source) => source.hasChunk());
     return readySources.find((source) => source.isUrgent) ?? readySources[0];
   }

@@ -37,13 +37,14 @@ export interface ChunkSenderOptions {
 /** Reads and sends the chunks of one batch's accepted files, then their `fileDone`. */
 export class ChunkSender implements ChunkSource {
   readonly isUrgent: boolean;
-  unacknowledgedBytes = 0;
 
   private readonly options: ChunkSenderOptions;
   private readonly handles: FileHandleQueue;
   private readonly cursors = new Map<FileRecord, Cursor>();
   /** The cursors that have chunks or a `fileDone` left to send, in sending order. */
   private readonly readyCursors = new Set<Cursor>();
+  private unacknowledgedBytes = 0;
+  private unwrittenBytes = 0;
   private sentCursors: Cursor[] = [];
   private sentBytes = 0;
   private lastWrite: Promise<void> = Promise.resolve();
@@ -52,6 +53,11 @@ export class ChunkSender implements ChunkSource {
     this.options = options;
     this.isUrgent = options.batch.record.isAttachment;
     this.handles = new FileHandleQueue(options.platform.logger);
+  }
+
+  /** A rewind resets the unacknowledged bytes, but the chunks that wait for the socket still take memory. */
+  get bytesInFlight(): number {
+    return Math.max(this.unacknowledgedBytes, this.unwrittenBytes);
   }
 
   /** Starts or rewinds `file` at the receiver's position. */
@@ -102,7 +108,11 @@ export class ChunkSender implements ChunkSource {
       if (file.state !== "transferring") batch.updateFile(file, { state: "transferring" });
       this.moveCursor(cursor, chunkIndex + 1);
       const transferId = formatTransferId(batch.record.wireId, file.index);
-      this.lastWrite = session.sendChunk(transferId, chunkIndex, bytes).then(onChunkWritten);
+      this.unwrittenBytes += bytes.length;
+      this.lastWrite = session.sendChunk(transferId, chunkIndex, bytes).then(() => {
+        this.unwrittenBytes -= bytes.length;
+        onChunkWritten();
+      });
     }
     if (cursor.nextChunkIndex === chunkCount) this.finishCursor(cursor);
   }

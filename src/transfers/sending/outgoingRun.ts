@@ -56,7 +56,10 @@ export class OutgoingRun {
     this.batch = options.batch;
     this.chunkSender = new ChunkSender({
       ...options,
-      onChunkWritten: () => this.stallTimer.markActivity(),
+      onChunkWritten: () => {
+        this.stallTimer.markActivity();
+        void options.scheduler.fillWindow();
+      },
       onSourceFailed: (file, failure) => this.rejectFile(file, failure),
     });
     options.scheduler.addSource(this.chunkSender);
