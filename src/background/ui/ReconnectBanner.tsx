@@ -2,8 +2,9 @@ import { useSegments } from "expo-router";
 import { PlugsIcon } from "phosphor-react-native/src/icons/Plugs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
@@ -20,6 +21,7 @@ export function ReconnectBanner(): ReactNode {
   const { t } = useTranslation();
   const { background, calls, platform } = useServices();
   const { reservedHeight } = useTabBarLayout();
+  const insets = useSafeAreaInsets();
   const isTabVisible = useSegments()[0] === "(tabs)";
   const hasLan = useStore(platform.lanMonitor).length > 0;
   const peerIds = useStore(background.interruptedPeerIds);
@@ -34,27 +36,29 @@ export function ReconnectBanner(): ReactNode {
       ? t("background.reconnect.title", { name: firstPeer.displayName })
       : t("background.reconnect.titleWithCount", { count: peerIds.length });
   return (
-    <View style={[styles.host, { bottom: reservedHeight }]}>
+    <View style={[styles.host, { top: insets.top + SPACING.sm, bottom: reservedHeight }]}>
       <Animated.View entering={FadeInDown} style={styles.card}>
-        <Banner
-          tone="accent"
-          icon={PlugsIcon}
-          title={title}
-          message={t(
-            hasTransfers ? "background.reconnect.messageWithTransfers" : "background.reconnect.message",
-          )}
-          actions={
-            <>
-              <Button
-                label={t("common.dismiss")}
-                variant="ghost"
-                size="small"
-                onPress={background.dismissInterruptions}
-              />
-              <ReconnectButton peerIds={peerIds} />
-            </>
-          }
-        />
+        <ScrollView alwaysBounceVertical={false}>
+          <Banner
+            tone="accent"
+            icon={PlugsIcon}
+            title={title}
+            message={t(
+              hasTransfers ? "background.reconnect.messageWithTransfers" : "background.reconnect.message",
+            )}
+            actions={
+              <>
+                <Button
+                  label={t("common.dismiss")}
+                  variant="ghost"
+                  size="small"
+                  onPress={background.dismissInterruptions}
+                />
+                <ReconnectButton peerIds={peerIds} />
+              </>
+            }
+          />
+        </ScrollView>
       </Animated.View>
     </View>
   );
@@ -66,9 +70,11 @@ const styles = StyleSheet.create({
     left: SPACING.lg,
     right: SPACING.lg,
     alignItems: "center",
+    justifyContent: "flex-end",
     pointerEvents: "box-none",
   },
   card: {
+    flexShrink: 1,
     width: "100%",
     maxWidth: MAX_CONTENT_WIDTH,
     borderRadius: RADII.field,

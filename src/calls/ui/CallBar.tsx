@@ -46,7 +46,13 @@ export function CallBar(): ReactNode {
           {peer.displayName}
         </Text>
         {call.isMuted && <MicrophoneSlashIcon size={16} weight="fill" color={success.text} />}
-        <CallStatusText call={call} variant="secondaryStrong" maxFontSizeMultiplier={1.5} />
+        <CallStatusText
+          call={call}
+          variant="secondaryStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.status}
+        />
       </ScalePressable>
       <IconButton
         icon={HangUpIcon}
@@ -78,5 +84,6 @@ const useStyles = createThemedStyles(({ tones }) => ({
     minHeight: MIN_TOUCH_TARGET,
     paddingLeft: 6,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 64 },
+  status: { flexShrink: 1 },
 }));

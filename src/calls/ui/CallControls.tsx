@@ -72,5 +72,5 @@ export function CallControls({ call }: { call: Call }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", justifyContent: "center" },
   answerRow: { gap: SPACING.xxl * 2 },
-  control: { flexBasis: 88, flexShrink: 1, alignItems: "center", gap: SPACING.sm },
+  control: { flexBasis: 96, flexShrink: 1, alignItems: "center", gap: SPACING.sm },
 });

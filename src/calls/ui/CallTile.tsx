@@ -57,7 +57,7 @@ export function CallTile({ call, peer }: { call: Call; peer: Peer }): ReactNode 
           <Text variant="headline" role="heading" isCentered numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {peer.displayName}
           </Text>
-          <CallStatusText call={call} variant="title" isCentered />
+          <CallStatusText call={call} variant="title" isCentered maxFontSizeMultiplier={1.5} />
         </View>
         {call.isPeerMuted && (
           <View style={styles.mutedChip}>
