@@ -207,6 +207,10 @@ describe("the iOS project", () => {
     });
   });
 
+  it("names the share extension after the app", () => {
+    expect(readPlist("expo-sharing-extension/Info.plist").CFBundleDisplayName).toBe("Lanyard");
+  });
+
   it("supports iPhone and iPad", () => {
     expect(readOutput("ios/Lanyard.xcodeproj/project.pbxproj")).toContain('TARGETED_DEVICE_FAMILY = "1,2"');
   });
