@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { connectDevices, disconnectDevices, type TestDevice } from "../../test/support/testDevice";
 import {
@@ -119,6 +119,20 @@ test("an attachment that is already at its destination is not sent again", async
 
   expect(await sendAttachment(sender, receiver, uri)).toMatchObject({ stopReason: null });
   expect(countSentChunks()).toBe(20);
+});
+
+test("a drop settles an attachment on both sides although the database is full", async () => {
+  const { sender, receiver, result, getSenderSocket } = await pauseAttachment();
+  const results = Promise.all([result, waitForResult(receiver)]);
+  for (const { storage } of [sender, receiver]) {
+    vi.spyOn(storage.database, "run").mockImplementation(() => {
+      throw new Error("database or disk is full");
+    });
+  }
+
+  getSenderSocket().drop();
+
+  expect(await results).toMatchObject([{ stopReason: "connectionLost" }, { stopReason: "connectionLost" }]);
 });
 
 test("cancelling an incoming attachment tells the sender and deletes the partial file", async () => {

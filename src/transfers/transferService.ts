@@ -19,11 +19,11 @@ import { Receiver } from "./receiving/receiver";
 import { recoverPartialFiles } from "./receiving/recoverPartialFiles";
 import type { BatchModel } from "./records/batchModel";
 import { BatchRegistry } from "./records/batchRegistry";
-import { describeSelection, describeSource, listDirectoryFiles } from "./selection";
+import { describeSelection, listDirectoryFiles, type SelectedFile } from "./selection";
 import { Sender } from "./sending/sender";
 import { Sources } from "./sending/sources";
 import { WaitingSelections } from "./sending/waitingSelections";
-import type { Batch, TransferService } from "./transferTypes";
+import type { Batch, SourceFile, TransferService } from "./transferTypes";
 import { isInterrupted, TransferViews } from "./views/transferViews";
 
 export function createTransferService(context: ServiceContext): TransferService {
@@ -47,12 +47,17 @@ export function createTransferService(context: ServiceContext): TransferService 
   const views = new TransferViews({ fileSystem, registry, sources, offers: offerList.offers });
   const batchSettleEvents = createEmitter<Batch>();
 
-  function cleanPartialFiles(): void {
+  /** Clean-up must not stop the app from starting or a session from opening. */
+  function runCleanUp(cleanUp: () => void): void {
     try {
-      recoverPartialFiles(receiverParts);
+      cleanUp();
     } catch (error) {
-      logger.warn(`Recovering partial files failed: ${getErrorCode(error)}`);
+      logger.warn(`Cleaning up temporary files failed: ${getErrorCode(error)}`);
     }
+  }
+
+  function takeFiles(files: readonly SourceFile[]): SelectedFile[] {
+    return sources.adoptFiles(describeSelection(fileSystem, files));
   }
 
   async function retryBatches(
@@ -110,7 +115,7 @@ export function createTransferService(context: ServiceContext): TransferService 
       (reject.from === "receiver" ? sender : receiver).handleReject(session, wireId, reject),
     ),
     sessions.onSessionOpened((session) => {
-      cleanPartialFiles();
+      runCleanUp(() => recoverPartialFiles(receiverParts));
       waitingSelections.handleSessionOpened(session);
     }),
     sessions.onSessionClosed(({ session }) => {
@@ -124,15 +129,15 @@ export function createTransferService(context: ServiceContext): TransferService 
     }),
   ];
 
-  cleanPartialFiles();
+  runCleanUp(() => recoverPartialFiles(receiverParts));
+  runCleanUp(() => sender.restoreTemporarySources());
 
   return {
     send(peerIds, files) {
-      const selectedFiles = describeSelection(fileSystem, files);
+      const selectedFiles = takeFiles(files);
       return [...new Set(peerIds)].map((peerId) => sender.sendFiles(peerId, selectedFiles).id);
     },
-    sendWhenConnected: (target, files) =>
-      waitingSelections.addSelection(target, describeSelection(fileSystem, files)),
+    sendWhenConnected: (target, files) => waitingSelections.addSelection(target, takeFiles(files)),
     waitingSelections: waitingSelections.selections,
     discardWaitingSelection: (selectionId) => waitingSelections.discardSelection(selectionId),
     listDirectory: (directory) => listDirectoryFiles(fileSystem, directory),
@@ -178,7 +183,8 @@ export function createTransferService(context: ServiceContext): TransferService 
     replaceSource(transferId, file) {
       const transfer = registry.findTransfer(transferId);
       if (transfer?.batch.record.direction === "out" && transfer.file.stopReason) {
-        sender.replaceSource(transfer.batch, transfer.file, describeSource(fileSystem, file));
+        const [replacement] = takeFiles([file]);
+        if (replacement) sender.replaceSource(transfer.batch, transfer.file, replacement);
       }
       return retryTransfer(transferId);
     },

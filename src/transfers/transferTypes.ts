@@ -16,7 +16,7 @@ export interface SourceFile {
   sizeBytes?: number | null;
   /** The directories that the receiver creates above the file, outermost first. */
   directoryPath?: readonly string[];
-  /** True for a copy that the service deletes once no transfer needs it. */
+  /** True for a copy that the service takes over: it moves it at once, and deletes it once no transfer needs it. */
   isTemporary?: boolean;
 }
 

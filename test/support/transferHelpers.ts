@@ -63,6 +63,10 @@ export function listPartialFiles(device: TestDevice) {
   return listFilePaths(path.join(device.platform.fileSystem.dataDirectory, "partial"));
 }
 
+export function listTemporarySources(device: TestDevice) {
+  return listFilePaths(path.join(device.platform.fileSystem.dataDirectory, "outgoing"));
+}
+
 export function waitForOffer(receiver: TestDevice) {
   return waitUntil(() => receiver.transfers.offers.get()[0]);
 }

@@ -27,6 +27,11 @@ function getWireKey(peerId: string, direction: Direction, wireId: string): strin
   return `${peerId}:${direction}:${wireId}`;
 }
 
+/** Chat keeps its own record of an outgoing attachment. */
+function isStored({ record }: BatchModel): boolean {
+  return !record.isAttachment || record.direction === "in";
+}
+
 /** Every batch. Changes are saved in the background; `saveFiles` saves at once. */
 export class BatchRegistry {
   readonly changeEvents = createEmitter();
@@ -40,6 +45,7 @@ export class BatchRegistry {
   private readonly batchesById = new Map<string, BatchModel>();
   private readonly batchesByWireKey = new Map<string, BatchModel>();
   private readonly dirtyBatches = new Set<BatchModel>();
+  private readonly deletedBatches = new Set<BatchModel>();
   private saveTimer: ReturnType<typeof setTimeout> | null = null;
   private isDisposed = false;
 
@@ -98,25 +104,28 @@ export class BatchRegistry {
     return batch;
   }
 
-  /** Throws if the rows cannot be deleted, and then keeps the batch. */
+  /** If the rows cannot be deleted now, as on a full disk, a later save deletes them. */
   deleteBatch(batch: BatchModel): void {
     if (this.isDisposed || !this.batchesById.has(batch.id)) return;
-    this.storage.runInTransaction(() => {
-      this.batchTable.delete(batch.id);
-      for (let index = 0; index < batch.pageCount; index++) {
-        this.pageTable.delete(formatTransferId(batch.id, index));
-      }
-    });
     const { peerId, direction, wireId } = batch.record;
     this.batchesById.delete(batch.id);
     this.batchesByWireKey.delete(getWireKey(peerId, direction, wireId));
     this.dirtyBatches.delete(batch);
+    if (isStored(batch)) {
+      this.deletedBatches.add(batch);
+      this.trySaving(() => this.deleteRows());
+    }
     this.changeEvents.emit();
   }
 
   /** Throws if the records cannot be stored. */
   saveFiles(batch: BatchModel, files: readonly FileRecord[]): void {
     this.savePages(batch, batch.listPagesOf(files));
+  }
+
+  /** Logs and returns false if the records cannot be stored. */
+  trySaveFiles(batch: BatchModel, files: readonly FileRecord[]): boolean {
+    return this.trySaving(() => this.saveFiles(batch, files));
   }
 
   dispose(): void {
@@ -135,8 +144,7 @@ export class BatchRegistry {
   private markChanged(batch: BatchModel): void {
     if (this.isDisposed || !this.batchesById.has(batch.id)) return;
     this.changeEvents.emit();
-    // Chat keeps its own record of an outgoing attachment.
-    if (batch.record.isAttachment && batch.record.direction === "out") return;
+    if (!isStored(batch)) return;
     this.dirtyBatches.add(batch);
     this.scheduleSave(SAVE_DELAY_MS);
   }
@@ -151,10 +159,29 @@ export class BatchRegistry {
   }
 
   private saveChanges(maxPagesPerBatch: number): boolean {
-    try {
+    return this.trySaving(() => {
+      this.deleteRows();
       for (const batch of this.dirtyBatches) {
         this.savePages(batch, [...batch.dirtyPages].slice(0, maxPagesPerBatch));
       }
+    });
+  }
+
+  private deleteRows(): void {
+    for (const batch of this.deletedBatches) {
+      this.storage.runInTransaction(() => {
+        this.batchTable.delete(batch.id);
+        for (let index = 0; index < batch.pageCount; index++) {
+          this.pageTable.delete(formatTransferId(batch.id, index));
+        }
+      });
+      this.deletedBatches.delete(batch);
+    }
+  }
+
+  private trySaving(save: () => void): boolean {
+    try {
+      save();
       return true;
     } catch (error) {
       this.logger.warn(`Saving transfer records failed: ${getErrorMessage(error)}`);

@@ -12,6 +12,7 @@ import type { Session } from "../../sessions/sessionTypes";
 import type { FilePlatform } from "../fileErrors";
 import { sanitizeFilePath } from "../fileNames";
 import type { BatchModel } from "../records/batchModel";
+import type { BatchRegistry } from "../records/batchRegistry";
 import { FILES_PER_PAGE, type FileRecord } from "../records/transferRecords";
 import { StallTimer } from "../stallTimer";
 import { decodeStopReason, encodeStopReason, isActiveState } from "../stopReasons";
@@ -26,6 +27,7 @@ const MAX_BYTES_PER_FILE_META = 32 * CHUNK_SIZE_BYTES;
 
 export interface OutgoingRunOptions {
   platform: FilePlatform;
+  registry: BatchRegistry;
   sources: Sources;
   scheduler: ChunkScheduler;
   session: Session;
@@ -97,12 +99,13 @@ export class OutgoingRun {
       const file = this.outstandingFiles.get(index);
       if (file) this.chunkSender.acknowledgeChunks(file, chunksDone);
     }
-    for (const file of this.findOutstandingFiles(verified)) {
+    const verifiedFiles = this.findOutstandingFiles(verified);
+    for (const file of verifiedFiles) {
       this.chunkSender.acknowledgeChunks(file, getChunkCount(file.sizeBytes));
       this.removeFile(file);
       this.batch.completeFile(file);
-      this.options.sources.releaseFile(this.batch, file);
     }
+    this.releaseTemporarySources(verifiedFiles.filter((file) => file.source?.isTemporary));
     this.advance();
   }
 
@@ -143,6 +146,13 @@ export class OutgoingRun {
     this.options.scheduler.removeSource(this.chunkSender);
     this.options.onEnded();
     this.batch.settle(reason);
+  }
+
+  /** Saves first: after a kill, a file that is not recorded as done needs its source for Retry. */
+  private releaseTemporarySources(files: readonly FileRecord[]): void {
+    const { registry, sources } = this.options;
+    if (files.length === 0 || !registry.trySaveFiles(this.batch, files)) return;
+    for (const file of files) sources.releaseFile(this.batch, file);
   }
 
   private advance(): void {

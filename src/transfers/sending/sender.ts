@@ -31,7 +31,25 @@ export class Sender {
     this.context = context;
     this.registry = registry;
     this.sources = sources;
-    this.restoreTemporarySources();
+  }
+
+  /** Counts the references of unfinished files, and deletes every other temporary source. */
+  restoreTemporarySources(): void {
+    const batches = this.registry.listBatches().filter((batch) => batch.record.hasTemporarySources);
+    for (const batch of batches) {
+      for (const file of batch.listFiles()) this.sources.retain(file.source);
+    }
+    for (const batch of batches) {
+      const isExpired = Date.now() - batch.record.updatedAt >= PARTIAL_FILE_EXPIRY_MS;
+      if (isExpired || batch.isComplete) {
+        this.releaseSources(batch);
+        continue;
+      }
+      for (const file of batch.listFiles()) {
+        if (file.state === "done") this.sources.releaseFile(batch, file);
+      }
+    }
+    this.sources.deleteUnreferencedFiles();
   }
 
   sendFiles(peerId: string, files: readonly SelectedFile[], attachmentId?: string): BatchModel {
@@ -156,7 +174,15 @@ export class Sender {
     const onEnded = (): void => void this.runs.delete(batch);
     const run =
       this.runs.get(batch) ??
-      new OutgoingRun({ platform, sources: this.sources, scheduler, session, batch, onEnded });
+      new OutgoingRun({
+        platform,
+        registry: this.registry,
+        sources: this.sources,
+        scheduler,
+        session,
+        batch,
+        onEnded,
+      });
     this.runs.set(batch, run);
     run.queueFiles(files, ++this.lastAttempt);
   }
@@ -185,17 +211,5 @@ export class Sender {
     if (!batch.record.hasTemporarySources) return;
     for (const file of batch.listFiles()) this.sources.releaseFile(batch, file);
     batch.updateRecord({ hasTemporarySources: false });
-  }
-
-  private restoreTemporarySources(): void {
-    const batches = this.registry
-      .listBatches()
-      .filter((batch) => batch.record.hasTemporarySources && !batch.isComplete);
-    for (const batch of batches) {
-      for (const file of batch.listFiles()) this.sources.retain(file.source);
-    }
-    for (const batch of batches) {
-      if (Date.now() - batch.record.updatedAt >= PARTIAL_FILE_EXPIRY_MS) this.releaseSources(batch);
-    }
   }
 }

@@ -15,12 +15,46 @@ type SourceDigest = { sha256: string; modifiedAt: number | undefined };
 /** Locates and hashes the sources of outgoing files, and deletes a temporary one after its last use. */
 export class Sources {
   private readonly platform: FilePlatform;
+  /** Holds every temporary source, so that start-up can find those that a kill left behind. */
+  private readonly temporaryDirectory: FileUri;
   private readonly referenceCounts = new Map<string, number>();
   /** Shared by the batches that send one selection to several peers. */
   private readonly runningHashes = new Map<string, Promise<string>>();
 
   constructor(platform: FilePlatform) {
     this.platform = platform;
+    this.temporaryDirectory = platform.fileSystem.joinPath(platform.fileSystem.dataDirectory, "outgoing");
+  }
+
+  /** Moves each temporary source into the app's own directory. One that cannot be moved is used where it is. */
+  adoptFiles(files: readonly SelectedFile[]): SelectedFile[] {
+    const adoptedUris = new Map<FileUri, FileUri>();
+    for (const { uri, name, isTemporary } of files) {
+      if (!isTemporary || adoptedUris.has(uri)) continue;
+      try {
+        const adoptedUri = this.createTemporaryUri(name);
+        if (adoptedUris.size === 0) this.platform.fileSystem.createDirectory(this.temporaryDirectory);
+        this.platform.fileSystem.moveFile(uri, adoptedUri);
+        adoptedUris.set(uri, adoptedUri);
+      } catch (error) {
+        this.platform.logger.warn(`Moving a temporary source failed: ${getErrorCode(error)}`);
+      }
+    }
+    return files.map((file) => {
+      const uri = adoptedUris.get(file.uri);
+      return uri ? { ...file, uri } : file;
+    });
+  }
+
+  /** Call it once every stored batch has retained its sources. */
+  deleteUnreferencedFiles(): void {
+    const { fileSystem } = this.platform;
+    if (!fileSystem.exists(this.temporaryDirectory)) return;
+    for (const { name } of fileSystem.listDirectory(this.temporaryDirectory)) {
+      const uri = fileSystem.joinPath(this.temporaryDirectory, name);
+      if (!this.referenceCounts.has(this.createSource({ uri, isTemporary: true }).path))
+        tryDelete(this.platform, uri);
+    }
   }
 
   /** Stores a file inside the app relative to its directory, which iOS moves when the app is updated. */
@@ -90,8 +124,9 @@ export class Sources {
     const { source } = file;
     if (!source || source.isTemporary || this.detectChange(file)) return false;
     const { fileSystem, logger } = this.platform;
-    const uri = fileSystem.joinPath(fileSystem.cacheDirectory, createId());
+    const uri = this.createTemporaryUri(file.name);
     try {
+      fileSystem.createDirectory(this.temporaryDirectory);
       await fileSystem.copyFile(this.getUri(source), uri);
     } catch (error) {
       logger.warn(`Copying the source of file ${file.index} failed: ${getErrorCode(error)}`);
@@ -107,6 +142,12 @@ export class Sources {
     batch.updateRecord({ hasTemporarySources: true });
     batch.updateFile(file, { source: copy, modifiedAt: this.getInfo(uri)?.modifiedAt ?? undefined });
     return true;
+  }
+
+  /** Keeps the extension, by which image and video views choose a decoder for the thumbnail. */
+  private createTemporaryUri(name: string): FileUri {
+    const extension = /\.\w{1,16}$/.exec(name)?.[0] ?? "";
+    return this.platform.fileSystem.joinPath(this.temporaryDirectory, createId() + extension);
   }
 
   private getInfo(uri: FileUri): FileInfo | null {
