@@ -1,29 +1,14 @@
 import "@expo/metro-runtime";
 
-import { TextInput } from "react-native";
-
 import { registerApp } from "../src/shell/registerApp";
 import { startFileServer } from "./preview/adapters/memoryFileSystem";
 import { createPreviewPlatform } from "./preview/createPreviewPlatform";
 import { startDemoDevices } from "./preview/demo/demoDevices";
 import { DeveloperPanel } from "./preview/DeveloperPanel";
+import { installBrowserShims } from "./preview/installBrowserShims";
 import { createPreviewControls } from "./preview/previewControls";
 
-// react-native-web lacks this function, which BottomSheetTextInput calls on blur.
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
-// A multiline input grows with its text on a phone.
-document.head.append(
-  Object.assign(document.createElement("style"), { textContent: "textarea { field-sizing: content }" }),
-);
-// A browser scrolls a clipping view to reveal a focused element, which displaces a sheet. A phone does not.
-document.addEventListener(
-  "scroll",
-  ({ target }) => {
-    if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === "hidden")
-      target.scrollTop = 0;
-  },
-  true,
-);
+installBrowserShims();
 
 const query = new URLSearchParams(location.search);
 const hasDemo = query.get("demo") !== "off";

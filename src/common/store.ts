@@ -11,15 +11,16 @@ export interface Store<Value> extends ReadableStore<Value> {
 }
 
 export function createStore<Value>(initialValue: Value): Store<Value> {
-  const changes = createEmitter<Value>();
+  const changes = createEmitter();
   let currentValue = initialValue;
   return {
     get: () => currentValue,
-    subscribe: changes.subscribe,
+    // A listener may call set, so each one reads the value when its turn comes.
+    subscribe: (listener) => changes.subscribe(() => listener(currentValue)),
     set(value) {
       if (Object.is(value, currentValue)) return;
       currentValue = value;
-      changes.emit(value);
+      changes.emit();
     },
   };
 }

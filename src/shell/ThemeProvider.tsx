@@ -1,7 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, type ReactNode } from "react";
-import { useColorScheme } from "react-native";
+import { Appearance as SystemAppearance, useColorScheme } from "react-native";
 
 import { createStore, type ReadableStore } from "../common/store";
 import type { Appearance } from "../settings/settingsService";
@@ -21,6 +21,11 @@ export function ThemeProvider({ appearance = SYSTEM_APPEARANCE, children }: Them
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const selectedAppearance = useStore(appearance);
   const theme = THEMES[selectedAppearance === "system" ? systemScheme : selectedAppearance];
+
+  // Pickers, the share sheet and text menus follow the override too.
+  useEffect(() => {
+    SystemAppearance.setColorScheme(selectedAppearance === "system" ? "auto" : selectedAppearance);
+  }, [selectedAppearance]);
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);
