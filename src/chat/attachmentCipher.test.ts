@@ -54,7 +54,7 @@ describe("attachment cipher", () => {
     const chunks = await encryptChunks(plaintext);
 
     const decryptedChunks = ["0000000000", "0000000101"].map((additionalData, index) => {
-      const chunk = chunks[index]!;
+      const chunk = chunks[index];
       const decipher = createDecipheriv("aes-256-gcm", KEY, chunk.subarray(0, 12));
       decipher.setAAD(Buffer.from(additionalData, "hex")).setAuthTag(chunk.subarray(-16));
       return Buffer.concat([decipher.update(chunk.subarray(12, -16)), decipher.final()]);

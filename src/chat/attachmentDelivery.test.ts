@@ -1,10 +1,11 @@
-import { randomBytes } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 import { readFileSync, rmSync } from "node:fs";
 
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 
 import {
   createFaultyPair,
+  deliverText,
   listAttachmentFiles,
   listCacheFiles,
   listMessages,
@@ -13,8 +14,10 @@ import {
   waitForStatus,
   writeCacheFile,
 } from "../../test/support/chatSupport";
+import { installFakeClock } from "../../test/support/fakeClock";
 import { connectDevices, createConnectedDevices, disconnectDevices } from "../../test/support/testDevice";
 import { waitUntil } from "../../test/support/waitUntil";
+import { messageFrame } from "../protocol/chatFrames";
 
 const PHOTO_BYTES = randomBytes(2_500_000);
 
@@ -35,7 +38,7 @@ describe("attachments", () => {
     await waitForStatus(sender, receiver, "delivered");
 
     const [message] = listMessages(receiver, sender);
-    expect((await readAttachment(receiver, message!)).equals(PHOTO_BYTES)).toBe(true);
+    expect((await readAttachment(receiver, message)).equals(PHOTO_BYTES)).toBe(true);
   });
 
   it("stores the same ciphertext on both devices", async () => {
@@ -44,8 +47,8 @@ describe("attachments", () => {
     await sendPhoto(sender, receiver);
     await waitForStatus(sender, receiver, "delivered");
 
-    expect(readFileSync(listAttachmentFiles(receiver)[0]!)).toEqual(
-      readFileSync(listAttachmentFiles(sender)[0]!),
+    expect(readFileSync(listAttachmentFiles(receiver)[0])).toEqual(
+      readFileSync(listAttachmentFiles(sender)[0]),
     );
   });
 
@@ -141,7 +144,7 @@ describe("attachment faults", () => {
   it("fails for the sender when the receiver deletes the message in transit", async () => {
     const { sender, receiver } = await startStalledTransfer();
 
-    receiver.chat.deleteMessage(listMessages(receiver, sender)[0]!.key);
+    receiver.chat.deleteMessage(listMessages(receiver, sender)[0].key);
 
     expect(await waitForStatus(sender, receiver, "failed")).toMatchObject({ failure: "refused" });
   });
@@ -154,11 +157,39 @@ describe("attachment faults", () => {
     expect(await waitForStatus(receiver, sender, "failed")).toMatchObject({ failure: "refused" });
   });
 
+  it("fails for the receiver if the transfer has not started after 60 s", async () => {
+    installFakeClock();
+    const [sender, receiver] = await createConnectedDevices();
+    const attachment = { key: "ab".repeat(32), sizeBytes: 10, width: 4, height: 3 };
+    const content = { kind: "photo", mimeType: "image/png", ...attachment } as const;
+    sender.sessions.getSession(receiver.id)?.send(messageFrame, randomUUID(), content);
+    await waitForStatus(receiver, sender, "receiving");
+
+    for (let elapsedMs = 0; elapsedMs < 60_000; elapsedMs += 10_000) {
+      vi.advanceTimersByTime(10_000);
+      await deliverText(sender, receiver, "Keeps the session from being idle");
+    }
+
+    expect(listMessages(receiver, sender)[0]).toMatchObject({ status: "failed", failure: "timeout" });
+  });
+
+  it("refuses the attachment of a message that the receiver has cleared", async () => {
+    const [sender, receiver] = await createConnectedDevices();
+    const { attachments } = sender.transfers;
+    const waitForResult = () => new Promise((resolve) => attachments.onSettled(resolve));
+    const [{ id }] = await Promise.all([sendPhoto(sender, receiver), waitForResult()]);
+    receiver.chat.clearAllHistory();
+
+    attachments.send({ peerId: receiver.id, attachmentId: id, uri: listAttachmentFiles(sender)[0] });
+
+    expect(await waitForResult()).toMatchObject({ stopReason: "refused" });
+  });
+
   it("fails with reason unreadable if the ciphertext is gone", async () => {
     const [sender, receiver] = await createConnectedDevices();
     await disconnectDevices(sender, receiver);
     await sendPhoto(sender, receiver);
-    rmSync(listAttachmentFiles(sender)[0]!);
+    rmSync(listAttachmentFiles(sender)[0]);
 
     await connectDevices(sender, receiver);
 

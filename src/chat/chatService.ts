@@ -101,7 +101,9 @@ export function createChatService(context: ServiceContext, attachments: Attachme
   }
 
   function clearAllHistory(): void {
-    const undeliveredKeys = repository.listUndeliveredKeys();
+    const undeliveredKeys = [...peers.all.get().keys()].flatMap((peerId) =>
+      repository.listUndeliveredKeys(peerId),
+    );
     history.deleteAll();
     draftStore.deleteAll();
     for (const key of undeliveredKeys) attachments.cancel(getAttachmentKey(parseMessageKey(key)));

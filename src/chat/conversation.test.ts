@@ -97,9 +97,7 @@ describe("an open conversation", () => {
     const [device, peer] = await createConnectedDevices();
     const [, corruptMessage] = ["One", "Two", "Three"].map((text) => device.chat.sendText(peer.id, text));
 
-    device.storage.database.run("UPDATE messages SET body = zeroblob(40) WHERE id = ?", [
-      corruptMessage!.key,
-    ]);
+    device.storage.database.run("UPDATE messages SET body = zeroblob(40) WHERE id = ?", [corruptMessage.key]);
 
     expect(listTexts(device, peer)).toEqual(["One", "unreadable", "Three"]);
   });

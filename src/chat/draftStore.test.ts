@@ -56,7 +56,7 @@ describe("drafts", () => {
   it("deletes the ciphertext of a removed attachment", async () => {
     const { device, peer } = await createDeviceWithDraft();
 
-    device.chat.unstageAttachment(peer.id, device.chat.drafts.get().get(peer.id)!.attachments[0]!.id);
+    device.chat.unstageAttachment(peer.id, device.chat.drafts.get().get(peer.id)?.attachments[0].id ?? "");
 
     expect(listAttachmentFiles(device)).toEqual([]);
   });
@@ -69,7 +69,7 @@ describe("drafts", () => {
     const [refusal] = await device.chat.stageMedia(peer.id, [photo]);
 
     expect(refusal).toMatchObject({ reason: "tooLarge", sizeBytes: 200_000_001 });
-    expect(existsSync(refusal!.media.uri)).toBe(true);
+    expect(existsSync(refusal.media.uri)).toBe(true);
   });
 
   it("hands back a format that one of the phone systems cannot display, and stages the rest", async () => {

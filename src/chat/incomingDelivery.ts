@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { Unsubscribe } from "../common/emitter";
+import { MESSAGE_ACK_TIMEOUT_MS } from "../common/limits";
 import { getErrorMessage } from "../common/logger";
 import {
   attachmentRequestFrame,
@@ -17,6 +18,9 @@ import type { Message } from "./chatTypes";
 import { buildMessageKey, FAILURE_BY_STOP_REASON, getAttachmentKey, hasAttachment } from "./message";
 import type { OutboxDependencies } from "./outbox";
 
+/** The sender hashes its queued attachments before it offers them. */
+const TRANSFER_START_TIMEOUT_MS = 4 * MESSAGE_ACK_TIMEOUT_MS;
+
 const messageIdSchema = z.uuid().lowercase();
 
 interface IncomingDependencies extends OutboxDependencies {
@@ -30,6 +34,21 @@ export function startIncomingDelivery(
   { history, files, attachments, isConversationVisible, onNewMessage }: IncomingDependencies,
 ): Unsubscribe {
   const { repository } = history;
+  const startTimers = new Map<string, ReturnType<typeof setTimeout>>();
+
+  function clearStartTimer(key: string): void {
+    clearTimeout(startTimers.get(key));
+    startTimers.delete(key);
+  }
+
+  /** The sender may have deleted the message, or given up, before its transfer started. */
+  function failUnlessStarted(key: string): void {
+    clearStartTimer(key);
+    const message = repository.getMessage(key);
+    if (message?.status === "receiving" && !attachments.getProgress(getAttachmentKey(message)).get()) {
+      history.setStatus(message, "failed", "timeout");
+    }
+  }
 
   function storeMessage(session: Session, id: string, content: MessageContent): Message | null {
     const key = buildMessageKey(session.peerId, "in", id);
@@ -64,6 +83,11 @@ export function startIncomingDelivery(
       destination: files.getCiphertextUri(key),
     });
     session.send(attachmentRequestFrame, id, {});
+    clearStartTimer(key);
+    startTimers.set(
+      key,
+      setTimeout(() => failUnlessStarted(key), TRANSFER_START_TIMEOUT_MS),
+    );
   }
 
   function receiveMessage(session: Session, id: string, content: MessageContent): void {
@@ -79,8 +103,12 @@ export function startIncomingDelivery(
   function handleTransferResult({ peerId, direction, attachmentId, stopReason }: AttachmentResult): void {
     const message = direction === "in" && repository.getMessage(buildMessageKey(peerId, "in", attachmentId));
     if (!message) return;
-    if (stopReason === null) completeMessage(message);
-    else if (message.status === "receiving") {
+    clearStartTimer(message.key);
+    if (stopReason === null) {
+      completeMessage(message);
+      // Ends the registration, so that the peer cannot write this file again after the history is cleared.
+      attachments.cancel(getAttachmentKey(message));
+    } else if (message.status === "receiving") {
       history.setStatus(message, "failed", FAILURE_BY_STOP_REASON[stopReason]);
     }
   }
@@ -89,5 +117,8 @@ export function startIncomingDelivery(
     sessions.subscribeToFrames(messageFrame, receiveMessage),
     attachments.onSettled(handleTransferResult),
   ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return () => {
+    for (const unsubscribe of subscriptions) unsubscribe();
+    for (const timer of startTimers.values()) clearTimeout(timer);
+  };
 }

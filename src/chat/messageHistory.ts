@@ -34,8 +34,8 @@ export class MessageHistory {
   }
 
   /**
-   * Publishes the status even if the disk is too full to store it. The row then keeps an earlier status, so
-   * the message is at worst sent again, which the receiver detects.
+   * Publishes the status even if the disk is too full to store it. After a restart the row then has an earlier
+   * status, so the message is at worst sent again, which the receiver detects.
    */
   setStatus(message: Message, status: MessageStatus, failure: MessageFailure | null = null): void {
     const updatedMessage = { ...message, status, failure };

@@ -3,32 +3,32 @@ import { z } from "zod";
 import { messageContentSchema, type MessageContent } from "../protocol/chatFrames";
 import type { Storage } from "../storage/openStorage";
 import type { EncryptedRow } from "../storage/recordCipher";
-import type { Message, MessageFailure, MessageStatus } from "./chatTypes";
+import type { Message, MessageStatus } from "./chatTypes";
 import { parseMessageKey } from "./message";
 
 const TABLE_NAME = "messages";
 const COLUMNS = "sort_order, id, status, failure, nonce, body";
-/** Repeats the condition of the partial index `messages_undelivered`, so that SQLite uses that index. */
-const IS_UNDELIVERED = "status != 'delivered'";
 
 const messageRecordSchema = z.object({ createdAt: z.number(), content: messageContentSchema });
 
-interface MessageRow extends EncryptedRow {
+type DeliveryState = Pick<Message, "status" | "failure">;
+
+interface MessageRow extends EncryptedRow, DeliveryState {
   sort_order: number;
-  status: MessageStatus;
-  failure: MessageFailure | null;
 }
 
-export interface NewMessage {
+interface NewMessage {
   key: string;
   status: MessageStatus;
   content: MessageContent;
   isRead: boolean;
 }
 
-/** The SQL of the chat history. No query reads more rows than it returns or changes. */
+/** The SQL of the chat history. No query scans the delivered messages of a conversation. */
 export class MessageRepository {
   private readonly storage: Storage;
+  /** By message key: the statuses that a full disk has refused. They override their rows. */
+  private readonly unsavedStatuses = new Map<string, DeliveryState>();
 
   constructor(storage: Storage) {
     this.storage = storage;
@@ -58,31 +58,44 @@ export class MessageRepository {
 
   /** Returns the keys of the outgoing messages that a new session sends, oldest first. */
   listResendableKeys(peerId: string): string[] {
-    return this.storage.database
-      .query<{ id: string }>(
-        `SELECT id FROM messages INDEXED BY messages_undelivered
-         WHERE peer_id = ? AND ${IS_UNDELIVERED}
-           AND (status IN ('sending', 'sent') OR failure IN ('connectionLost', 'timeout'))
-         ORDER BY sort_order`,
-        [peerId],
-      )
-      .map((row) => row.id)
-      .filter((key) => parseMessageKey(key).direction === "out");
+    return this.listUndeliveredKeys(
+      peerId,
+      ({ status, failure }) =>
+        status === "sending" || status === "sent" || failure === "connectionLost" || failure === "timeout",
+    ).filter((key) => parseMessageKey(key).direction === "out");
   }
 
   /** Returns the messages that cannot stay as they are without a session. */
   listInFlightMessages(peerId: string): Message[] {
-    return this.queryMessages(`peer_id = ? AND ${IS_UNDELIVERED} AND status IN ('sent', 'receiving')`, [
+    return this.listUndeliveredKeys(
       peerId,
-    ]);
+      ({ status }) => status === "sent" || status === "receiving",
+    ).flatMap((key) => this.getMessage(key) ?? []);
   }
 
-  updateStatus({ key, status, failure }: Message): void {
-    this.storage.database.run("UPDATE messages SET status = ?, failure = ? WHERE id = ?", [
-      status,
-      failure,
-      key,
-    ]);
+  /** Oldest first. Decrypts nothing. */
+  listUndeliveredKeys(peerId: string, isIncluded: (state: DeliveryState) => boolean = () => true): string[] {
+    return this.storage.database
+      .query<DeliveryState & { id: string }>(
+        `SELECT id, status, failure FROM messages INDEXED BY messages_undelivered
+         WHERE peer_id = ? AND status != 'delivered' ORDER BY sort_order`,
+        [peerId],
+      )
+      .filter((row) => isIncluded(this.unsavedStatuses.get(row.id) ?? row))
+      .map((row) => row.id);
+  }
+
+  /** If it throws, reads still return the new status, and the next call stores it. */
+  updateStatus(message: Message): void {
+    this.unsavedStatuses.set(message.key, { status: message.status, failure: message.failure });
+    for (const [key, { status, failure }] of this.unsavedStatuses) {
+      this.storage.database.run("UPDATE messages SET status = ?, failure = ? WHERE id = ?", [
+        status,
+        failure,
+        key,
+      ]);
+      this.unsavedStatuses.delete(key);
+    }
   }
 
   countUnread(peerId: string): number {
@@ -104,21 +117,17 @@ export class MessageRepository {
         database.run("INSERT OR IGNORE INTO deleted_messages (id) VALUES (?)", [key]);
       }
     });
+    this.unsavedStatuses.delete(key);
   }
 
   wasDeleted(key: string): boolean {
     return this.queryNumber("SELECT COUNT(*) AS value FROM deleted_messages WHERE id = ?", [key]) > 0;
   }
 
-  listUndeliveredKeys(): string[] {
-    return this.storage.database
-      .query<{ id: string }>(`SELECT id FROM messages WHERE ${IS_UNDELIVERED}`)
-      .map((row) => row.id);
-  }
-
   deleteAll(): void {
     const { database, runInTransaction } = this.storage;
     runInTransaction(() => database.execute("DELETE FROM messages; DELETE FROM deleted_messages"));
+    this.unsavedStatuses.clear();
   }
 
   private queryNumber(sql: string, parameters: string[]): number {
@@ -136,6 +145,7 @@ export class MessageRepository {
           sortOrder: row.sort_order,
           status: row.status,
           failure: row.failure,
+          ...this.unsavedStatuses.get(row.id),
           createdAt: record?.createdAt ?? null,
           content: record?.content ?? { kind: "unreadable" },
         };

@@ -11,8 +11,9 @@ function createController() {
   const playbacks: ReturnType<typeof createFakePlayback>[] = [];
   const controller = new PlaybackController({
     loadFile(uri, onStatus) {
-      playbacks.push(createFakePlayback(uri, onStatus));
-      return playbacks.at(-1)!;
+      const playback = createFakePlayback(uri, onStatus);
+      playbacks.push(playback);
+      return playback;
     },
   });
   const playNote = (key: string) => controller.play(key, Promise.resolve(`${key}.m4a`));

@@ -52,7 +52,7 @@ describe("acceptance check 8: encrypted history", () => {
 
     const [textMessage, photoMessage] = receiver.chat.openConversation(devices.sender.id).messages.get();
     expect(textMessage?.content).toEqual({ kind: "text", text: TEXT });
-    expect(String(await readAttachment(receiver, photoMessage!))).toBe(PHOTO);
+    expect(String(await readAttachment(receiver, photoMessage))).toBe(PHOTO);
   });
 
   it("stores two equal messages with different nonces and ciphertexts", async () => {
@@ -72,8 +72,8 @@ describe("acceptance check 8: encrypted history", () => {
 
     await deliverText(sender, receiver, TEXT);
 
-    const frame = senderSocket.sentFrames.find(({ type }) => type === "msg");
-    expect(Buffer.from(frame!.payload).includes("spare key")).toBe(false);
+    const [frame] = senderSocket.sentFrames.filter(({ type }) => type === "msg");
+    expect(Buffer.from(frame.payload).includes("spare key")).toBe(false);
   });
 });
 

@@ -4,6 +4,7 @@ import { describe, expect, it } from "vitest";
 import { waitUntil } from "../support/waitUntil";
 import {
   chooseAttachment,
+  getBox,
   getInput,
   getRecordButton,
   holdMicrophone,
@@ -41,8 +42,8 @@ async function openLightbox() {
 }
 
 async function isAboveComposer(page: Page, text: string) {
-  const [bubble, input] = [await page.getByText(text).boundingBox(), await getInput(page).boundingBox()];
-  return bubble!.y + bubble!.height < input!.y;
+  const [bubble, input] = [await getBox(page.getByText(text)), await getBox(getInput(page))];
+  return bubble.y + bubble.height < input.y;
 }
 
 /** Receives a burst of messages, which the list follows, and then scrolls up. */
@@ -266,6 +267,6 @@ describe("the lightbox", () => {
 
     await photo.dblclick();
 
-    await waitUntil(async () => (await photo.locator("img").boundingBox())!.width > 900);
+    await waitUntil(async () => (await getBox(photo.locator("img"))).width > 900);
   });
 });

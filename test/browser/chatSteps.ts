@@ -8,9 +8,9 @@ export const getInput = (page: Page) => page.getByRole("textbox", { name: "Messa
 export async function openChat(peerName = "Kitchen tablet") {
   const page = await openPhone();
   const peerId = await addConnectedDevice(page, peerName);
-  await page.evaluate((id) => preview.phone.peers.saveDevice(id), peerId);
   await showSession(page, peerId, "chat");
   await getInput(page).waitFor();
+  await clickButton(page, "Dismiss");
   return { page, peerId };
 }
 
@@ -49,10 +49,16 @@ export async function pickFromLibrary(page: Page, file: { name: string; mimeType
   await (await fileChooser).setFiles(file);
 }
 
+export async function getBox(locator: Locator) {
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`${locator} is not visible`);
+  return box;
+}
+
 /** Presses the mouse on the centre of `locator`, and returns that point. */
 export async function pressDown(locator: Locator) {
   await locator.hover();
-  const box = (await locator.boundingBox())!;
+  const box = await getBox(locator);
   await locator.page().mouse.down();
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }

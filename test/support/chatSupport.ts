@@ -70,7 +70,7 @@ export function createPickedPhoto(
 
 export async function sendPhoto(sender: TestDevice, receiver: TestDevice, bytes?: Uint8Array | string) {
   await sender.chat.stageMedia(receiver.id, [createPickedPhoto(sender, bytes)]);
-  return sender.chat.sendDraft(receiver.id)[0]!;
+  return sender.chat.sendDraft(receiver.id)[0];
 }
 
 export async function readAttachment(device: TestDevice, { peerId, key, content }: Message) {
