@@ -2,6 +2,9 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import type { SocketHandlers, Sockets, TlsSocket } from "../../src/platform/sockets";
 
+/** At the speed of loopback, a file would be complete before a fault could interrupt it. */
+const BYTES_PER_MS = 3000;
+
 /** A real socket that can be dropped. */
 class FaultySocket implements TlsSocket {
   readonly localAddress: string;
@@ -30,6 +33,7 @@ class FaultySocket implements TlsSocket {
 
   async write(parts: readonly Uint8Array[]) {
     if (!this.isMuted) await this.socket.write(parts);
+    await sleep(parts.reduce((sum, part) => sum + part.length, 0) / BYTES_PER_MS);
   }
 
   close() {

@@ -6,7 +6,7 @@ import { CHUNK_SIZE_BYTES as CHUNK } from "../../src/common/limits";
 import type { Random } from "./random";
 import type { SoakDevice } from "./soakDevice";
 
-const SOURCE_SIZES = [1, 700, 5000, 40_000, CHUNK - 1, CHUNK, CHUNK + 1, 3 * CHUNK, 10 * CHUNK + 5];
+const SOURCE_SIZES = [1, 700, 5000, 40_000, CHUNK, CHUNK + 1, 3 * CHUNK - 1, 6 * CHUNK, 12 * CHUNK + 5];
 const SMALL_SOURCE_COUNT = 4;
 const ACTION_WEIGHTS = {
   sendText: 8,
