@@ -38,7 +38,7 @@ export function ReconnectBanner(): ReactNode {
   return (
     <View style={[styles.host, { top: insets.top + SPACING.sm, bottom: reservedHeight }]}>
       <Animated.View entering={FadeInDown} style={styles.card}>
-        <ScrollView alwaysBounceVertical={false}>
+        <ScrollView alwaysBounceVertical={false} style={styles.scrollView}>
           <Banner
             tone="accent"
             icon={PlugsIcon}
@@ -80,4 +80,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
     boxShadow: "0 8px 24px rgba(0, 0, 0, 0.25)",
   },
+  // In Yoga, a growing child stretches the card to the host's full height.
+  scrollView: { flexGrow: 0 },
 });
