@@ -92,7 +92,6 @@ export function PetFigure({
 
   return (
     <>
-      {" "}
       <G transform={`translate(50 ${centerY + offsetY}) scale(${scale})`}>
         <G transform={`scale(${bodyWidthScale} 1)`}>
           {species === "bird" && (
