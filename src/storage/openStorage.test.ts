@@ -1,4 +1,4 @@
-import { readFileSync, rmSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import { expect, onTestFinished, test, vi } from "vitest";
@@ -95,6 +95,17 @@ test("erasing storage gives the next start a new identity", async () => {
   await eraseStorage(platform);
 
   expect((await reopenStorage(platform)).secrets.deviceId).not.toBe(secrets.deviceId);
+});
+
+test.each(["outputDirectory", "dataDirectory"] as const)("erasing storage empties %s", async (name) => {
+  const { platform } = await createUsedPlatform();
+  const nestedDirectory = path.join(platform.fileSystem[name], "album");
+  mkdirSync(nestedDirectory);
+  writeFileSync(path.join(nestedDirectory, "photo.jpg"), "photo");
+
+  await eraseStorage(platform);
+
+  expect(existsSync(nestedDirectory)).toBe(false);
 });
 
 test("a transaction that throws is rolled back", async () => {

@@ -1,10 +1,12 @@
+import { utf8ToBytes } from "@noble/hashes/utils.js";
 import type { ZodType } from "zod";
 
+import { decodeJson } from "../common/json";
 import { createStore, type ReadableStore } from "../common/store";
 import type { PreferenceStore } from "../platform/keyValueStores";
 
 export interface Preference<Value> extends ReadableStore<Value> {
-  /** Applies `value` at once. If it cannot be stored, restores the previous value and rejects. */
+  /** Applies `value` at once. If it cannot be stored, restores the stored value and rejects. */
   set(value: Value): Promise<void>;
 }
 
@@ -17,20 +19,20 @@ export async function loadPreferences(preferenceStore: PreferenceStore): Promise
   const storedValues = await preferenceStore.readAll();
   return {
     define(key, schema, defaultValue) {
-      const json = storedValues[key];
-      const store = createStore(
-        json === undefined ? defaultValue : schema.catch(defaultValue).parse(JSON.parse(json)),
-      );
+      let storedValue = schema.catch(defaultValue).parse(decodeJson(utf8ToBytes(storedValues[key] ?? "")));
+      let writeCount = 0;
+      const store = createStore(storedValue);
       return {
         get: store.get,
         subscribe: store.subscribe,
         async set(value) {
-          const previousValue = store.get();
+          const writeNumber = ++writeCount;
           store.set(value);
           try {
             await preferenceStore.write(key, JSON.stringify(value));
+            storedValue = value;
           } catch (error) {
-            store.set(previousValue);
+            if (writeNumber === writeCount) store.set(storedValue);
             throw error;
           }
         },
