@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 
+import { createDeviceWithSecrets } from "../../test/support/deviceWithSecrets";
 import {
   createDiscoveryNetwork,
   listNearbyNames,
@@ -93,6 +94,14 @@ test("an impostor's record does not rename or displace the real device", async (
 
   await waitForNearbyDevice(phone, "Impostor");
   expect(listNearbyNames(phone)).toEqual(["Tablet", "Impostor"]);
+  expect(await reconnectDevices(phone, tablet)).toMatchObject({ session: { remoteAddress: tablet.address } });
+});
+
+test("an impostor that also claims the device id does not displace the real device", async () => {
+  const { network, phone, tablet } = await createPhoneWithSavedTablet();
+  const impostor = await createDeviceWithSecrets({ deviceId: tablet.id });
+  network.announce({ ...impostor.endpoint, txt: { id: tablet.id, fp: tablet.identity.fingerprint } });
+
   expect(await reconnectDevices(phone, tablet)).toMatchObject({ session: { remoteAddress: tablet.address } });
 });
 

@@ -52,6 +52,7 @@ export class ActiveSession implements Session {
   }
 
   startReceiving(): void {
+    this.channel.connection.markApproved();
     this.channel.connection.setFrameHandler((frame) => this.receiveFrame(frame));
   }
 

@@ -135,6 +135,35 @@ test("a declined device may ask again after 30 s", async () => {
   expect((await connectDevices(initiator, responder)).status).toBe("connected");
 });
 
+test("a device that withdraws 5 requests is then declined without a request", async () => {
+  const [initiator, responder] = await Promise.all([createTestDevice(), createTestDevice()]);
+  for (let index = 0; index < 5; index++) {
+    await requestConnection(initiator, responder);
+    initiator.sessions.dismissAttempt(initiator.sessions.attempts.get()[0].id);
+    await waitUntil(() => listQueuedNames(responder).length === 0);
+  }
+
+  expect(await dialDevice(initiator, responder)).toEqual({ status: "failed", failure: "declined" });
+});
+
+test("a payload above 4 KiB before approval ends the request", async () => {
+  const network = createFakeNetwork();
+  const { initiator, responder, result } = await createPendingRequest(network.deviceOptions);
+
+  network.getSocket(initiator, responder).sendGarbage('{"v":1,"type":"reject","id":"a","len":4097}\n');
+
+  expect(await result).toEqual({ status: "failed", failure: "connectionLost" });
+});
+
+test("an approval that fails authentication ends the attempt", async () => {
+  const network = createFakeNetwork();
+  const { initiator, responder, result } = await createPendingRequest(network.deviceOptions);
+
+  network.getSocket(responder, initiator).sendGarbage('{"v":1,"type":"accept","id":"a","len":2}\n{}');
+
+  expect(await result).toEqual({ status: "failed", failure: "handshakeFailed" });
+});
+
 test("a blocked device is sent no frame", async () => {
   const network = createFakeNetwork();
   const { initiator, responder, request, result } = await createPendingRequest(network.deviceOptions);

@@ -3,9 +3,9 @@ import { APPROVAL_TIMEOUT_MS } from "../common/limits";
 import { createStore } from "../common/store";
 import type { PeerService } from "../peers/peerService";
 import { evaluateTrust } from "../peers/trust";
-import { sessionRejectFrame, type SessionRejectReason } from "../protocol/sessionFrames";
+import type { SessionRejectReason } from "../protocol/sessionFrames";
 import { DeclineCooldown } from "./declineCooldown";
-import { parseFrame, type SecureChannel } from "./secureChannel";
+import type { SecureChannel } from "./secureChannel";
 import type { SessionRegistry } from "./sessionRegistry";
 import type { IncomingRequest, RequestAnswer, Session } from "./sessionTypes";
 
@@ -31,6 +31,11 @@ export class ApprovalQueue {
     this.registry = registry;
     // An earlier answer can change the trust of a later request, for example if both claim one id.
     peers.all.subscribe(() => this.publishRequests());
+    peers.blockedDevices.subscribe(() => {
+      for (const { connection, device } of this.listChannels()) {
+        if (peers.isBlocked(device.fingerprint)) connection.close();
+      }
+    });
     registry.openEvents.subscribe((session) => this.rejectObsoleteRequests(session));
   }
 
@@ -51,11 +56,13 @@ export class ApprovalQueue {
       timer,
       onDequeued,
     });
-    connection.onClose(() => this.dequeue(id));
-    connection.setFrameHandler((frame) => {
-      if (frame.type === "reject" && parseFrame(sessionRejectFrame, channel.unseal(frame)))
-        connection.close();
+    connection.onClose(() => {
+      if (!this.queuedRequests.has(id)) return;
+      this.declineCooldown.addUnanswered(device.fingerprint, connection.socket.remoteAddress, Date.now());
+      this.dequeue(id);
     });
+    // Nothing is decrypted before approval, so a waiting device cannot keep the JavaScript thread busy.
+    connection.setFrameHandler((frame) => frame.type === "reject" && connection.close());
     this.publishRequests();
   }
 
@@ -66,16 +73,19 @@ export class ApprovalQueue {
 
     if (answer === "block") {
       this.peers.blockDevice(device);
-      connection.close();
       return null;
     }
     if (answer === "decline") {
-      this.declineCooldown.add(device.fingerprint, connection.socket.remoteAddress, Date.now());
+      this.declineCooldown.addDeclined(device.fingerprint, connection.socket.remoteAddress, Date.now());
       channel.reject("declined");
       return null;
     }
     this.dequeue(requestId);
     return this.registry.openSession(channel, { isInitiator: false, shouldSave: answer === "acceptAndSave" });
+  }
+
+  hasRequestFrom(fingerprint: string): boolean {
+    return this.listChannels().some((channel) => channel.device.fingerprint === fingerprint);
   }
 
   rejectRequestsFrom(fingerprint: string, reason: SessionRejectReason): void {

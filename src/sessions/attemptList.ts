@@ -1,5 +1,6 @@
 import { createStore } from "../common/store";
 import { ConnectionAttempt, type AttemptContext } from "./connectionAttempt";
+import type { FrameConnection } from "./frameConnection";
 import type { ConnectResult, ConnectTarget, OutgoingAttempt, Session } from "./sessionTypes";
 
 function getTargetKey(target: ConnectTarget): string {
@@ -18,6 +19,9 @@ export class AttemptList {
   constructor(context: AttemptContext) {
     this.context = context;
     context.registry.openEvents.subscribe((session) => this.completeAttemptsTo(session));
+    context.peers.blockedDevices.subscribe((blockedDevices) => {
+      for (const { fingerprint } of blockedDevices) this.cancelAttemptsTo(fingerprint);
+    });
   }
 
   connect(target: ConnectTarget): Promise<ConnectResult> {
@@ -50,6 +54,17 @@ export class AttemptList {
 
   finishAll(result: ConnectResult): void {
     for (const attempt of this.attempts) attempt.finish(result);
+  }
+
+  /** Cancels the running attempts that the holder of `fingerprint` has answered. */
+  cancelAttemptsTo(fingerprint: string): void {
+    for (const attempt of this.attempts) {
+      if (attempt.snapshot.device?.fingerprint === fingerprint) attempt.finish({ status: "cancelled" });
+    }
+  }
+
+  listConnections(): FrameConnection[] {
+    return this.attempts.flatMap(({ connection }) => connection ?? []);
   }
 
   isAwaitingApprovalFrom(fingerprint: string): boolean {

@@ -84,7 +84,6 @@ async function runHandshake<Result extends object>(
   });
   clearTimeout(timer);
   if ("failure" in result) connection.close();
-  else connection.authenticate();
   return result;
 }
 

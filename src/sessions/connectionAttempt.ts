@@ -1,7 +1,7 @@
 import { createId } from "../common/createId";
 import { APPROVAL_TIMEOUT_MS, REDIAL_INTERVAL_MS } from "../common/limits";
 import type { IdentityService } from "../identity/identityService";
-import type { DeviceClaim } from "../peers/peer";
+import type { DeviceClaim, Peer } from "../peers/peer";
 import type { PeerService } from "../peers/peerService";
 import { evaluateTrust } from "../peers/trust";
 import type { Endpoint } from "../platform/sockets";
@@ -10,7 +10,7 @@ import type { ApprovalQueue } from "./approvalQueue";
 import type { AuthenticatedResponder } from "./authentication";
 import type { Dialer } from "./dialer";
 import type { FrameConnection } from "./frameConnection";
-import { parseFrame, type SecureChannel } from "./secureChannel";
+import { parseFrame, type SecureChannel, type UnsealedFrame } from "./secureChannel";
 import type { SessionRegistry } from "./sessionRegistry";
 import type {
   AttemptFailure,
@@ -28,13 +28,18 @@ export interface AttemptContext {
   approvalQueue: ApprovalQueue;
 }
 
-const RESULT_BY_REJECT_REASON: Record<SessionRejectReason, ConnectResult> = {
-  declined: { status: "failed", failure: "declined" },
-  busy: { status: "failed", failure: "busy" },
-  timeout: { status: "failed", failure: "approvalTimeout" },
-  closed: { status: "failed", failure: "connectionLost" },
-  duplicate: { status: "cancelled" },
+const FAILURE_BY_REJECT_REASON: Record<Exclude<SessionRejectReason, "duplicate">, AttemptFailure> = {
+  declined: "declined",
+  busy: "busy",
+  timeout: "approvalTimeout",
+  closed: "connectionLost",
 };
+
+interface FingerprintChange {
+  /** Holds the stored fingerprint. */
+  peer: Peer;
+  device: DeviceClaim;
+}
 
 /** After these, a known peer may still answer at another address or at a later time. */
 const UNANSWERED_FAILURES: readonly AttemptFailure[] = [
@@ -51,12 +56,13 @@ export class ConnectionAttempt {
   snapshot: OutgoingAttempt;
   /** Null while the attempt runs. */
   result: ConnectResult | null = null;
+  /** The latest connection, or null once it has become a session. */
+  connection: FrameConnection | null = null;
   readonly completion: Promise<ConnectResult>;
 
   private readonly context: AttemptContext;
   private readonly onChange: () => void;
   private resolveCompletion: (result: ConnectResult) => void = () => {};
-  private connection: FrameConnection | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(context: AttemptContext, target: ConnectTarget, onChange: () => void) {
@@ -69,15 +75,20 @@ export class ConnectionAttempt {
   }
 
   async dial(): Promise<void> {
+    if (this.result) return;
     if (this.context.registry.isFull()) return this.fail("connectionLimit");
+    let change: FingerprintChange | null = null;
     for (const endpoint of this.listEndpoints()) {
-      const failure = await this.dialEndpoint(endpoint);
-      if (!failure || this.result) return;
-      const shouldContinue = this.snapshot.target.kind === "peer" && UNANSWERED_FAILURES.includes(failure);
-      if (!shouldContinue) return this.fail(failure);
+      const outcome = await this.dialEndpoint(endpoint);
+      if (!outcome || this.result) return;
+      // The stored key may still answer at another address, so a changed one is reported last.
+      if (typeof outcome === "object") change ??= outcome;
+      else if (this.snapshot.target.kind !== "peer" || !UNANSWERED_FAILURES.includes(outcome))
+        return this.fail(outcome);
     }
-    this.setState({ status: "redialing" }, null);
+    if (change) return this.setState({ status: "fingerprintChanged", peer: change.peer }, change.device);
     this.timer = setTimeout(() => void this.dial(), REDIAL_INTERVAL_MS);
+    this.setState({ status: "redialing" }, null);
   }
 
   answerFingerprintChange(answer: "connectAnyway" | "block"): void {
@@ -122,42 +133,37 @@ export class ConnectionAttempt {
     return peer ? this.context.dialer.listEndpoints(peer) : [];
   }
 
-  /** Resolves to null if the expected device answered. */
-  private async dialEndpoint(endpoint: Endpoint): Promise<AttemptFailure | null> {
+  /** Resolves to null if the expected device answered and the attempt continues with it. */
+  private async dialEndpoint(endpoint: Endpoint): Promise<AttemptFailure | FingerprintChange | null> {
     const responder = await this.context.dialer.dial(endpoint, "session", (connection) => {
       this.connection = connection;
       if (this.result) connection.close();
     });
     if ("failure" in responder) return responder.failure;
     if (this.result) return null;
-    const failure = this.checkDevice(responder.channel.device);
-    if (failure) responder.channel.connection.close();
-    else this.continueWith(responder);
-    return failure;
+    const objection = this.checkDevice(responder.channel.device);
+    if (objection) responder.channel.connection.close();
+    else this.requestApproval(responder);
+    return objection;
   }
 
-  private checkDevice(device: DeviceClaim): AttemptFailure | null {
+  private checkDevice(device: DeviceClaim): AttemptFailure | FingerprintChange | null {
     const { target } = this.snapshot;
     const { peers } = this.context;
     const trust = evaluateTrust(peers.all.get(), device);
     if (target.kind === "fingerprint" && device.fingerprint !== target.fingerprint) return "wrongDevice";
     if (target.kind === "peer" && (trust.status === "new" || trust.peer.id !== target.peerId))
       return "wrongDevice";
-    if (!peers.isBlocked(device.fingerprint)) return null;
+    if (!peers.isBlocked(device.fingerprint))
+      return trust.status === "changed" ? { peer: trust.peer, device } : null;
     // A blocked impostor must not hide the real peer at its other addresses.
     return target.kind === "peer" && trust.status === "changed" ? "wrongDevice" : "blocked";
   }
 
-  private continueWith({ channel, sendProof }: AuthenticatedResponder): void {
-    const { identity, peers, registry, approvalQueue } = this.context;
+  private requestApproval({ channel, sendProof }: AuthenticatedResponder): void {
+    const { identity, registry, approvalQueue } = this.context;
     const { connection, device } = channel;
     if (connection.isClosed) return this.fail("connectionLost");
-
-    const trust = evaluateTrust(peers.all.get(), device);
-    if (trust.status === "changed") {
-      connection.close();
-      return this.setState({ status: "fingerprintChanged", peer: trust.peer }, device);
-    }
     const session = registry.findSession(device.fingerprint);
     if (session) return this.finish({ status: "connected", session });
     if (identity.fingerprint < device.fingerprint)
@@ -166,15 +172,31 @@ export class ConnectionAttempt {
     this.timer = setTimeout(() => this.fail("approvalTimeout"), APPROVAL_TIMEOUT_MS);
     const stopWatchingClose = connection.onClose(() => this.fail("connectionLost"));
     connection.setFrameHandler((frame) => {
-      const unsealedFrame = frame.type === "chunk" ? null : channel.unseal(frame);
-      const rejection = parseFrame(sessionRejectFrame, unsealedFrame);
-      if (rejection) return this.finish(RESULT_BY_REJECT_REASON[rejection.reason]);
-      if (!parseFrame(approvalFrame, unsealedFrame)) return;
+      if (frame.type !== "accept" && frame.type !== "reject") return;
       stopWatchingClose();
-      this.openSession(channel);
+      clearTimeout(this.timer);
+      this.handleAnswer(channel, channel.unseal(frame));
     });
     void sendProof();
     this.setState({ status: "awaitingApproval", expiresAt: Date.now() + APPROVAL_TIMEOUT_MS }, device);
+  }
+
+  private handleAnswer(channel: SecureChannel, frame: UnsealedFrame | null): void {
+    if (parseFrame(approvalFrame, frame)) return this.openSession(channel);
+    const reason = parseFrame(sessionRejectFrame, frame)?.reason;
+    if (reason !== "duplicate")
+      return this.fail(reason ? FAILURE_BY_REJECT_REASON[reason] : "handshakeFailed");
+    channel.connection.close();
+    this.deferToRequestFrom(channel.device.fingerprint);
+    this.setState({ status: "dialing" }, channel.device);
+  }
+
+  /** Both devices dialled. Accepting the other's request completes this attempt; without one, it redials. */
+  private deferToRequestFrom(fingerprint: string): void {
+    this.timer = setTimeout(() => {
+      if (this.context.approvalQueue.hasRequestFrom(fingerprint)) this.deferToRequestFrom(fingerprint);
+      else void this.dial();
+    }, REDIAL_INTERVAL_MS);
   }
 
   private openSession(channel: SecureChannel): void {

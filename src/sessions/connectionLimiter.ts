@@ -52,8 +52,12 @@ export class ConnectionLimiter {
     this.pendingConnections.delete(connection);
   }
 
+  listConnections(): FrameConnection[] {
+    return [...this.pendingConnections.keys()];
+  }
+
   closeAll(): void {
-    for (const { connection } of this.listPending()) connection.close();
+    for (const connection of this.listConnections()) connection.close();
     for (const timer of this.turnTimers) clearTimeout(timer);
     this.turnTimers.clear();
   }

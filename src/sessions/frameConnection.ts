@@ -10,7 +10,7 @@ const MAX_UNREAD_FRAMES = 2;
 
 /**
  * Frames over one socket. The handshake pulls them with `readFrame`; afterwards `setFrameHandler` pushes
- * them. Until `authenticate`, anything but a small valid frame closes the connection.
+ * them. Until `markApproved`, anything but a small valid frame closes the connection.
  */
 export class FrameConnection {
   readonly socket: TlsSocket;
@@ -20,7 +20,7 @@ export class FrameConnection {
 
   private readonly logger: Logger;
   private readonly closeEvents = createEmitter();
-  private isAuthenticated = false;
+  private isApproved = false;
   private unreadFrames: Frame[] = [];
   private resolveRead: ((frame: Frame | null) => void) | null = null;
   private frameHandler: ((frame: Frame) => void) | null = null;
@@ -31,12 +31,11 @@ export class FrameConnection {
     this.socket = socket;
     this.logger = logger;
     const decoder = new FrameDecoder({
-      getMaxPayloadBytes: () =>
-        this.isAuthenticated ? MAX_FRAME_PAYLOAD_BYTES : MAX_HANDSHAKE_PAYLOAD_BYTES,
+      getMaxPayloadBytes: () => (this.isApproved ? MAX_FRAME_PAYLOAD_BYTES : MAX_HANDSHAKE_PAYLOAD_BYTES),
       onFrame: (frame) => this.receiveFrame(frame),
       onDiscard: (reason) => {
         logger.warn(`Discarded bytes from ${socket.remoteAddress}: ${reason}`);
-        if (!this.isAuthenticated) this.close();
+        if (!this.isApproved) this.close();
       },
     });
     socket.setHandlers({
@@ -58,8 +57,8 @@ export class FrameConnection {
     });
   }
 
-  authenticate(): void {
-    this.isAuthenticated = true;
+  markApproved(): void {
+    this.isApproved = true;
   }
 
   setFrameHandler(handler: (frame: Frame) => void): void {

@@ -36,11 +36,13 @@ export class Listener {
 
   /** Restarts run one after another, so the preferred port is released before it is bound again. */
   restart(): Promise<void> {
-    this.lastRestart = this.lastRestart.then(async () => {
-      clearTimeout(this.retryTimer);
-      await this.closeServer();
-      if (this.isEnabled && this.platform.lanMonitor.get().length > 0) await this.openServer();
-    });
+    this.lastRestart = this.lastRestart
+      .then(async () => {
+        clearTimeout(this.retryTimer);
+        await this.closeServer();
+        if (this.isEnabled && this.platform.lanMonitor.get().length > 0) await this.openServer();
+      })
+      .catch((error: unknown) => this.scheduleRestart(error));
     return this.lastRestart;
   }
 
@@ -61,11 +63,7 @@ export class Listener {
           this.isAllowed(socket) ? this.onSocket(socket, credentials.publicKey) : socket.close(),
         onError: (error) => this.scheduleRestart(error),
       });
-    try {
-      this.server = await listen(this.preferredPort).catch(() => listen(ANY_FREE_PORT));
-    } catch (error) {
-      return this.scheduleRestart(error);
-    }
+    this.server = await listen(this.preferredPort).catch(() => listen(ANY_FREE_PORT));
     this.port.set(this.server.port);
   }
 

@@ -1,4 +1,4 @@
-import { createEmitter } from "../common/emitter";
+import { createEmitter, type Unsubscribe } from "../common/emitter";
 import { DEFAULT_PORT, MAX_ACTIVE_SESSIONS } from "../common/limits";
 import { getErrorMessage, type Logger } from "../common/logger";
 import { createStore } from "../common/store";
@@ -27,6 +27,13 @@ export class SessionRegistry {
     this.logger = logger;
   }
 
+  /** Skips a session that an earlier listener has closed, so that no open event follows its close event. */
+  subscribeToOpenedSessions(listener: (session: Session) => void): Unsubscribe {
+    return this.openEvents.subscribe((session) => {
+      if (this.getSession(session.peerId) === session) listener(session);
+    });
+  }
+
   getSession(peerId: string): ActiveSession | undefined {
     return this.sessions.get().get(peerId);
   }
@@ -51,7 +58,7 @@ export class SessionRegistry {
     return !this.isFull() || (trust.status !== "new" && this.getSession(trust.peer.id) !== undefined);
   }
 
-  /** Stores the peer and starts its session. Closes the channel and returns null if storing fails. */
+  /** Stores the peer and starts its session. Closes the channel and returns null if it cannot. */
   openSession(
     channel: SecureChannel,
     options: { isInitiator: boolean; shouldSave: boolean },
@@ -62,6 +69,11 @@ export class SessionRegistry {
     this.getSession(peerId)?.close("replaced");
     if (!this.storePeer(peerId, channel, options.shouldSave)) {
       channel.reject("closed");
+      return null;
+    }
+    // The listeners that ran since the caller's check may have taken the last slot or closed the connection.
+    if (this.isFull() || channel.connection.isClosed) {
+      channel.reject("busy");
       return null;
     }
     if (!options.isInitiator) void channel.send(approvalFrame, channel.sessionId, {});

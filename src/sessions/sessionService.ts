@@ -10,10 +10,11 @@ import { ConnectionLimiter } from "./connectionLimiter";
 import { Dialer } from "./dialer";
 import { FrameConnection } from "./frameConnection";
 import { FrameRouter } from "./frameRouter";
+import { isolateListeners, isolateStoreListeners } from "./isolateListeners";
 import { Listener } from "./listener";
 import type { ServiceContext } from "./serviceContext";
 import { SessionRegistry } from "./sessionRegistry";
-import type { ReceivedInvitation, SessionService, VersionMismatch } from "./sessionTypes";
+import type { ReceivedInvitation, Session, SessionService, VersionMismatch } from "./sessionTypes";
 
 const VERSION_MISMATCH_INTERVAL_MS = 60_000;
 
@@ -82,8 +83,10 @@ export function createSessionService(
     for (const session of registry.listSessions()) {
       if (isLost(session.localAddress)) session.close("networkLost");
     }
-    limiter.closeAll();
     if (lanInterfaces.length === 0) attempts.finishAll({ status: "failed", failure: "noNetwork" });
+    for (const connection of [...limiter.listConnections(), ...attempts.listConnections()]) {
+      if (isLost(connection.socket.localAddress)) connection.close();
+    }
     void listener.restart();
   }
 
@@ -98,10 +101,10 @@ export function createSessionService(
   });
 
   return {
-    active: registry.sessions,
-    requests: approvalQueue.requests,
-    attempts: attempts.snapshots,
-    listeningPort: listener.port,
+    active: isolateStoreListeners(registry.sessions, logger),
+    requests: isolateStoreListeners(approvalQueue.requests, logger),
+    attempts: isolateStoreListeners(attempts.snapshots, logger),
+    listeningPort: isolateStoreListeners(listener.port, logger),
 
     start() {
       stopWatchingNetwork ??= lanMonitor.subscribe(handleNetworkChange);
@@ -120,13 +123,20 @@ export function createSessionService(
     dismissAttempt: (attemptId) => attempts.dismiss(attemptId),
     answerFingerprintChange: (attemptId, answer) =>
       attempts.getAttempt(attemptId)?.answerFingerprintChange(answer),
-    answerRequest: (requestId, answer) => approvalQueue.answer(requestId, answer),
+    answerRequest(requestId, answer) {
+      const request = approvalQueue.requests.get().find(({ id }) => id === requestId);
+      if (request && answer === "decline") attempts.cancelAttemptsTo(request.device.fingerprint);
+      return approvalQueue.answer(requestId, answer);
+    },
     disconnect: (peerId) => registry.getSession(peerId)?.close("disconnected"),
     getSession: (peerId) => registry.getSession(peerId),
 
-    onSessionOpened: registry.openEvents.subscribe,
-    onSessionClosed: registry.closeEvents.subscribe,
-    onVersionMismatch: versionMismatchEvents.subscribe,
+    onSessionOpened: isolateListeners<Session>(
+      (onOpened) => registry.subscribeToOpenedSessions(onOpened),
+      logger,
+    ),
+    onSessionClosed: isolateListeners(registry.closeEvents.subscribe, logger),
+    onVersionMismatch: isolateListeners(versionMismatchEvents.subscribe, logger),
     subscribeToFrames: (definition, handler) => router.subscribeToFrames(definition, handler),
     subscribeToChunks: (handler) => router.subscribeToChunks(handler),
 
@@ -138,6 +148,6 @@ export function createSessionService(
       const peer = peers.getPeer(peerId);
       return peer !== undefined && dialer.sendInvitation(peer, token);
     },
-    onInvitation: invitationEvents.subscribe,
+    onInvitation: isolateListeners(invitationEvents.subscribe, logger),
   };
 }

@@ -42,7 +42,8 @@ test("after any order of events, both ends agree on each session and nothing sta
         await ACTIONS[action](devices[deviceIndex], devices[(deviceIndex + otherOffset) % DEVICE_COUNT]);
         for (let index = 0; index < taskCount; index++) await waitForNextTask();
       }
-      for (let second = 0; second < 45; second++) await vi.advanceTimersByTimeAsync(1000);
+      // After a simultaneous dial, the second request starts when the first has expired.
+      for (let second = 0; second < 75; second++) await vi.advanceTimersByTimeAsync(1000);
 
       for (const device of devices) {
         expect(device.sessions.requests.get()).toEqual([]);

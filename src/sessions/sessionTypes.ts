@@ -103,7 +103,7 @@ export interface OutgoingAttempt {
 export type ConnectResult =
   | { status: "connected"; session: Session }
   | { status: "failed"; failure: AttemptFailure }
-  /** By the user, or because the other device dialled at the same time and its request takes over. */
+  /** By `dismissAttempt` or `stop`, or because the user declined or blocked that device. */
   | { status: "cancelled" };
 
 export interface ReceivedInvitation {
@@ -116,6 +116,7 @@ export interface VersionMismatch {
   failure: "localUpdateRequired" | "remoteUpdateRequired";
 }
 
+/** A listener of its stores and events that throws is logged, and affects no other listener. */
 export interface SessionService {
   /** By peer id. */
   readonly active: ReadableStore<ReadonlyMap<string, Session>>;
