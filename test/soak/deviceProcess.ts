@@ -1,4 +1,4 @@
-import { appendFileSync, mkdirSync } from "node:fs";
+import { appendFileSync, mkdirSync, rmSync } from "node:fs";
 import path from "node:path";
 import { setImmediate } from "node:timers/promises";
 import { inspect } from "node:util";
@@ -38,6 +38,8 @@ function countResources(type: string) {
 
 async function createCommands({ directory, address, diskFullMs }: DeviceOptions) {
   const pickerDirectory = path.join(directory, "picker");
+  // Stands for the system's cache, where a copy stays if a kill precedes the app's taking it over.
+  rmSync(pickerDirectory, { recursive: true, force: true });
   mkdirSync(pickerDirectory, { recursive: true });
   recordErrors(directory);
 

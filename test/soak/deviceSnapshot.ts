@@ -55,6 +55,8 @@ async function readBody({ chat, platform }: Services, { peerId, key, content, st
   const conversation = chat.openConversation(peerId);
   try {
     return await platform.fileSystem.hashFile(await conversation.decryptAttachment(key, content));
+  } catch {
+    return "undecryptable";
   } finally {
     conversation.close();
   }

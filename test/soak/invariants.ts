@@ -54,10 +54,11 @@ export function checkMessages(snapshots: DeviceSnapshot[], { textsById, sourceHa
 /** Applies once every transfer is done or removed, and every conversation is closed. */
 export function checkTemporaryFiles(directory: string, { messages }: DeviceSnapshot) {
   const messageKeys = new Set(messages.map(({ key }) => key));
-  return ["data/partial", "data/cache", "data/attachments", "picker"].flatMap((subdirectory) =>
-    listFiles(path.join(directory, subdirectory))
-      .filter((name) => !messageKeys.has(name))
-      .map((name) => `${path.basename(directory)}/${subdirectory}/${name} is left over`),
+  return ["data/partial", "data/outgoing", "data/cache", "data/attachments", "picker"].flatMap(
+    (subdirectory) =>
+      listFiles(path.join(directory, subdirectory))
+        .filter((name) => !messageKeys.has(name))
+        .map((name) => `${subdirectory}/${name} is left over`),
   );
 }
 

@@ -5,8 +5,8 @@ import { checkFiles, checkMessages, checkTemporaryFiles } from "./invariants";
 import { listContacts, type SoakDevice } from "./soakDevice";
 import type { Ledger } from "./workload";
 
-/** Exceeds the longest protocol timeout, which is 30 s. */
-const SETTLE_TIMEOUT_MS = 45_000;
+/** Exceeds the longest protocol timeout, which is 60 s. */
+const SETTLE_TIMEOUT_MS = 75_000;
 const POLL_INTERVAL_MS = 500;
 /** Room for compiled code and caches, which a new process has not built yet. */
 const MAX_MEMORY_EXCESS_BYTES = 16_000_000;
@@ -88,7 +88,9 @@ export async function settleAndCheck(
   const settled = await checkSnapshots(devices, ledger, "after Retry");
   violations.push(
     ...settled.violations,
-    ...devices.flatMap(({ directory }, index) => checkTemporaryFiles(directory, settled.snapshots[index])),
+    ...(await pollDevices(devices, "after Retry", async (device) =>
+      checkTemporaryFiles(device.directory, settled.snapshots[devices.indexOf(device)]),
+    )),
   );
 
   for (const device of devices) await device.call("disconnect");
