@@ -16,6 +16,8 @@ export const fileStorageModule = {
   excludeFromBackup: jest.fn(),
   hashFile: async (uri: string) => hashFile(uri),
   listDocuments: jest.fn(),
+  getDirectoryName: jest.fn(),
+  persistReadAccess: jest.fn(),
 };
 
 export const quickBase64Module = {
