@@ -12,12 +12,13 @@ import { ImagesIcon } from "phosphor-react-native/src/icons/Images";
 import { MusicNotesIcon } from "phosphor-react-native/src/icons/MusicNotes";
 import { TableIcon } from "phosphor-react-native/src/icons/Table";
 import mime from "mime";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { FileUri } from "../../platform/fileSystem";
 import { RADII, type Tone } from "../../ui/theme";
 import { useTheme } from "../../ui/useTheme";
+import { isMediaType } from "../mimeTypes";
 import type { SelectionSummary } from "../transferTypes";
 import { useVideoThumbnail } from "./useVideoThumbnail";
 
@@ -41,10 +42,11 @@ const TYPE_APPEARANCES: readonly (TypeAppearance & { pattern: RegExp })[] = [
 
 interface TileProps extends TypeAppearance {
   size?: number;
+  isIconHidden?: boolean;
   children?: ReactNode;
 }
 
-function Tile({ icon: TypeIcon, tone, size = THUMBNAIL_SIZE, children }: TileProps): ReactNode {
+function Tile({ icon: TypeIcon, tone, size = THUMBNAIL_SIZE, isIconHidden, children }: TileProps): ReactNode {
   const { fill, text } = useTheme().tones[tone];
   const borderRadius = size < 40 ? RADII.small : RADII.field;
   return (
@@ -52,7 +54,9 @@ function Tile({ icon: TypeIcon, tone, size = THUMBNAIL_SIZE, children }: TilePro
       aria-hidden
       style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor: fill }]}
     >
-      <TypeIcon size={Math.max(18, size / 2)} weight="duotone" color={text} duotoneColor={text} />
+      {!isIconHidden && (
+        <TypeIcon size={Math.max(18, size / 2)} weight="duotone" color={text} duotoneColor={text} />
+      )}
       {children}
     </View>
   );
@@ -63,14 +67,15 @@ export interface FileThumbnailProps {
   size?: number;
 }
 
-/** The type's icon, which the picture covers once a photo or video has been decoded. */
+/** The type's icon, which the picture replaces once a photo or video has been decoded. */
 export function FileThumbnail({ file: { name, mimeType, uri = null }, size }: FileThumbnailProps): ReactNode {
   const type = mimeType ?? mime.getType(name) ?? "";
   const { icon, tone } = TYPE_APPEARANCES.find(({ pattern }) => pattern.test(type)) ?? DEFAULT_APPEARANCE;
   const videoThumbnail = useVideoThumbnail(type.startsWith("video/") ? uri : null);
-  const source = type.startsWith("image/") ? uri : videoThumbnail;
+  const source = type.startsWith("image/") && isMediaType(type) ? uri : videoThumbnail;
+  const [loadedUri, setLoadedUri] = useState<FileUri | null>(null);
   return (
-    <Tile icon={icon} tone={tone} size={size}>
+    <Tile icon={icon} tone={tone} size={size} isIconHidden={source !== null && loadedUri === uri}>
       {source !== null && (
         // No cache: it would outlive a deleted file, and a later file can get the same URI.
         <Image
@@ -78,6 +83,9 @@ export function FileThumbnail({ file: { name, mimeType, uri = null }, size }: Fi
           recyclingKey={uri}
           cachePolicy="none"
           autoplay={false}
+          // Otherwise iOS decodes each photo at its full resolution.
+          enforceEarlyResizing
+          onLoad={() => setLoadedUri(uri)}
           style={StyleSheet.absoluteFill}
         />
       )}
