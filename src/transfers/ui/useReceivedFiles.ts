@@ -1,8 +1,13 @@
 import { useEffect, useState } from "react";
 
+import type { Unsubscribe } from "../../common/emitter";
 import { getErrorMessage } from "../../common/logger";
 import { useServices } from "../../ui/useServices";
 import type { ReceivedFile, ReceivedFileQuery } from "../transferTypes";
+import { watchReceivedFiles } from "./watchReceivedFiles";
+
+/** Each query reads every record, so none starts between keystrokes. */
+const SEARCH_DEBOUNCE_MS = 200;
 
 export interface ReceivedFilesResult {
   /** Null until the first query has finished. The previous result stays while the next one runs. */
@@ -17,38 +22,33 @@ export function useReceivedFiles({
   sort,
 }: Pick<ReceivedFileQuery, "search" | "sort">): ReceivedFilesResult {
   const { transfers, platform } = useServices();
-  const [files, setFiles] = useState<readonly ReceivedFile[] | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [result, setResult] = useState<Omit<ReceivedFilesResult, "reload">>({
+    files: null,
+    hasFailed: false,
+  });
   const [reloadCount, setReloadCount] = useState(0);
 
   useEffect(() => {
-    let isCurrent = true;
-    let isQuerying = false;
-    let isStale = false;
-
-    // A running batch changes the usage faster than a large query ends, so queries never overlap.
-    async function runQuery(): Promise<void> {
-      isStale = isQuerying;
-      if (isQuerying) return;
-      isQuerying = true;
-      const foundFiles = await transfers.findReceivedFiles({ search, sort }).catch((error: unknown) => {
-        platform.logger.warn(`findReceivedFiles failed: ${getErrorMessage(error)}`);
-        return null;
-      });
-      isQuerying = false;
-      if (!isCurrent) return;
-      setFiles(foundFiles);
-      setHasFailed(foundFiles === null);
-      if (isStale) await runQuery();
+    let stopWatching: Unsubscribe | undefined;
+    function startWatching(): void {
+      stopWatching = watchReceivedFiles(
+        transfers,
+        { search, sort },
+        {
+          onFiles: (files) => setResult({ files, hasFailed: false }),
+          onError(error) {
+            platform.logger.warn(`findReceivedFiles failed: ${getErrorMessage(error)}`);
+            setResult({ files: null, hasFailed: true });
+          },
+        },
+      );
     }
-
-    void runQuery();
-    const unsubscribe = transfers.storageUsage.subscribe(() => void runQuery());
+    const timer = setTimeout(startWatching, search ? SEARCH_DEBOUNCE_MS : 0);
     return () => {
-      isCurrent = false;
-      unsubscribe();
+      clearTimeout(timer);
+      stopWatching?.();
     };
   }, [transfers, platform, search, sort, reloadCount]);
 
-  return { files, hasFailed, reload: () => setReloadCount(reloadCount + 1) };
+  return { ...result, reload: () => setReloadCount(reloadCount + 1) };
 }
