@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { formatBytes } from "../../i18n/format";
+import { useTapGuard } from "../../sessions/ui/useTapGuard";
 import { Avatar } from "../../ui/Avatar";
 import { Button } from "../../ui/Button";
 import { openSession } from "../../ui/navigation";
@@ -39,7 +40,7 @@ export function TransferOfferHost(): ReactNode {
   const [shownOfferId, setShownOfferId] = useState<string>();
   useBatchAnnouncements();
 
-  // The previous sheet closes first, so that a double tap cannot answer two of them.
+  // The previous sheet closes first, so that each offer is seen to arrive.
   useEffect(() => {
     const timer = setTimeout(() => {
       if (nextOfferId !== undefined) Keyboard.dismiss();
@@ -49,11 +50,22 @@ export function TransferOfferHost(): ReactNode {
   }, [nextOfferId]);
 
   const offer = offers.find(({ id }) => id === nextOfferId && id === shownOfferId);
-  const declineOffer = (): void => void runAction(() => offer && transfers.declineOffer(offer.id));
+  const isGuarded = useTapGuard(offer?.id ?? null);
+
+  function declineOffer(): void {
+    if (offer && !isGuarded) void runAction(() => transfers.declineOffer(offer.id));
+  }
+
   return (
     <Sheet isOpen={offer !== undefined} isDismissible={false} onClose={declineOffer}>
       {offer && (
-        <OfferForm key={offer.id} offer={offer} offerCount={offers.length} onDecline={declineOffer} />
+        <OfferForm
+          key={offer.id}
+          offer={offer}
+          offerCount={offers.length}
+          isGuarded={isGuarded}
+          onDecline={declineOffer}
+        />
       )}
     </Sheet>
   );
@@ -62,10 +74,12 @@ export function TransferOfferHost(): ReactNode {
 interface OfferFormProps {
   offer: Offer;
   offerCount: number;
+  /** True while a tap may be meant for the screen that the sheet has just covered. */
+  isGuarded: boolean;
   onDecline(): void;
 }
 
-function OfferForm({ offer, offerCount, onDecline }: OfferFormProps): ReactNode {
+function OfferForm({ offer, offerCount, isGuarded, onDecline }: OfferFormProps): ReactNode {
   const { t } = useTranslation();
   const { transfers, platform } = useServices();
   const runAction = useAction();
@@ -131,8 +145,12 @@ function OfferForm({ offer, offerCount, onDecline }: OfferFormProps): ReactNode 
         </SettingsGroup>
       )}
       <ButtonRow>
-        <Button label={t("common.decline")} variant="neutral" onPress={onDecline} />
-        <Button label={t("common.accept")} onPress={() => void runAction(acceptOffer)} />
+        <Button label={t("common.decline")} variant="neutral" isDisabled={isGuarded} onPress={onDecline} />
+        <Button
+          label={t("common.accept")}
+          isDisabled={isGuarded}
+          onPress={() => void runAction(acceptOffer)}
+        />
       </ButtonRow>
     </>
   );
