@@ -2,12 +2,12 @@ import { utf8ToBytes } from "@noble/hashes/utils.js";
 
 import { createId } from "../common/createId";
 import { createEmitter, type Subscribe, type Unsubscribe } from "../common/emitter";
-import { getErrorMessage } from "../common/logger";
 import { createStore, type ReadableStore } from "../common/store";
 import { i18n } from "../i18n/i18n";
 import type { PickedFile } from "../platform/pickers";
 import type { ServiceContext } from "../sessions/serviceContext";
 import type { ConnectTarget } from "../sessions/sessionTypes";
+import { getErrorCode, tryDelete } from "../transfers/fileErrors";
 import type { TransferService } from "../transfers/transferTypes";
 
 export interface ReadyShare {
@@ -71,18 +71,14 @@ export function createShareService(
         ? { status: "ready", files, totalBytes, unreadableCount }
         : { status: "failed" };
     } catch (error) {
-      logger.warn(`Reading an incoming share failed: ${getErrorMessage(error)}`);
+      logger.warn(`Reading an incoming share failed: ${getErrorCode(error)}`);
       return { status: "failed" };
     }
   }
 
   function deleteCopies(share: Share | null): void {
     if (share?.status !== "ready") return;
-    try {
-      for (const { uri } of share.files) fileSystem.delete(uri);
-    } catch (error) {
-      logger.warn(`Deleting a shared copy failed: ${getErrorMessage(error)}`);
-    }
+    for (const { uri } of share.files) tryDelete(platform, uri);
   }
 
   function replaceShare(share: Share | null): void {
@@ -108,7 +104,7 @@ export function createShareService(
   function enqueueTake(isAnnounced: boolean): void {
     takeQueue = takeQueue
       .then(() => takeShare(isAnnounced))
-      .catch((error: unknown) => logger.warn(`Checking for a share failed: ${getErrorMessage(error)}`));
+      .catch((error: unknown) => logger.warn(`Checking for a share failed: ${getErrorCode(error)}`));
   }
 
   function sendShare(peerId: string): void {
@@ -117,7 +113,7 @@ export function createShareService(
     try {
       transfers.send([peerId], share.files);
     } catch (error) {
-      logger.warn(`Sending a share failed: ${getErrorMessage(error)}`);
+      logger.warn(`Sending a share failed: ${getErrorCode(error)}`);
       return replaceShare({ status: "failed" });
     }
     // The transfer service owns the copies from here on.
