@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, it, jest } from "@jest/globals";
 import { shareAsync } from "expo-sharing";
 
 import { createCodedError, Directory, entries, nativeCalls } from "../../test/support/fakeExpoFileSystem";
+import type { ExportedFile, SaveOptions } from "../platform/fileActions";
 import { nativeFileActions } from "./nativeFileActions";
 
 jest.mock("expo-file-system", () => jest.requireActual("../../test/support/fakeExpoFileSystem"));
@@ -13,6 +14,14 @@ function createSource(name: string, content = Buffer.from(name), directoryNames:
   const uri = `file:///received/${entries.size}`;
   entries.set(uri, content);
   return { uri, name, directoryNames };
+}
+
+function saveFiles(files: ExportedFile[], options: Partial<SaveOptions> = {}) {
+  return nativeFileActions.saveToDirectory(files, {
+    signal: new AbortController().signal,
+    onProgress() {},
+    ...options,
+  });
 }
 
 function readSavedFile(relativePath: string) {
@@ -42,12 +51,31 @@ describe("open", () => {
 describe("saveToDirectory", () => {
   it("copies a file that is larger than the buffer", async () => {
     const content = randomBytes(2_500_000);
-    await nativeFileActions.saveToDirectory([createSource("a.bin", content)]);
+    await saveFiles([createSource("a.bin", content)]);
     expect(entries.get("file:///chosen/a.bin")?.equals(content)).toBe(true);
   });
 
+  it("reports progress within a large file", async () => {
+    const savedByteCounts: number[] = [];
+    await saveFiles([createSource("a.bin", Buffer.alloc(2_500_000))], {
+      onProgress: ({ savedBytes }) => savedByteCounts.push(savedBytes),
+    });
+    expect(savedByteCounts).toEqual([0, 1_048_576, 2_097_152, 2_500_000]);
+  });
+
+  it("keeps only the complete files after an abort", async () => {
+    const controller = new AbortController();
+    const files = [createSource("a.txt"), createSource("b.bin", Buffer.alloc(2_500_000))];
+    const saving = saveFiles(files, {
+      signal: controller.signal,
+      onProgress: ({ savedBytes }) => savedBytes > 1_000_000 && controller.abort(),
+    });
+    await expect(saving).rejects.toThrow("aborted");
+    expect([readSavedFile("a.txt"), readSavedFile("b.bin")]).toEqual(["a.txt", undefined]);
+  });
+
   it("keeps the directory structure", async () => {
-    await nativeFileActions.saveToDirectory([
+    await saveFiles([
       createSource("a.txt", undefined, ["Trip"]),
       createSource("b.txt", undefined, ["Trip", "Day 1"]),
     ]);
@@ -61,13 +89,13 @@ describe("saveToDirectory", () => {
     [".env", ".env", ".env (2)"],
   ])("keeps the existing %s and saves %s as %s", async (existingName, name, expectedName) => {
     entries.set(`file:///chosen/${existingName}`, Buffer.from("existing"));
-    await nativeFileActions.saveToDirectory([createSource(name)]);
+    await saveFiles([createSource(name)]);
     expect([readSavedFile(existingName), readSavedFile(expectedName)]).toEqual(["existing", name]);
   });
 
   it("numbers a directory whose name is taken", async () => {
     entries.set("file:///chosen/Trip", null);
-    await nativeFileActions.saveToDirectory([createSource("a.txt", undefined, ["Trip"])]);
+    await saveFiles([createSource("a.txt", undefined, ["Trip"])]);
     expect(readSavedFile("Trip (2)/a.txt")).toBe("a.txt");
   });
 
@@ -75,7 +103,7 @@ describe("saveToDirectory", () => {
     nativeCalls.beforeWrite.mockImplementation(() => {
       throw new Error("No space left on device");
     });
-    await expect(nativeFileActions.saveToDirectory([createSource("a.txt")])).rejects.toThrow("No space");
+    await expect(saveFiles([createSource("a.txt")])).rejects.toThrow("No space");
     expect(readSavedFile("a.txt")).toBeUndefined();
   });
 
@@ -83,7 +111,7 @@ describe("saveToDirectory", () => {
     "resolves to false for %s",
     async (code) => {
       Directory.pickDirectoryAsync.mockRejectedValue(createCodedError(code));
-      expect(await nativeFileActions.saveToDirectory([createSource("a.txt")])).toBe(false);
+      expect(await saveFiles([createSource("a.txt")])).toBe(false);
     },
   );
 });

@@ -8,6 +8,9 @@ import { pickSystemDirectory } from "./pickSystemDirectory";
 const COPY_BUFFER_BYTES = 1024 * 1024;
 const UNKNOWN_MIME_TYPE = "application/octet-stream";
 
+/** Throws to stop the copy. */
+type WriteListener = (byteCount: number) => void;
+
 interface TargetDirectory {
   directory: Directory;
   /** In lowercase, because shared storage ignores case. */
@@ -38,7 +41,7 @@ function getChildDirectory(parent: TargetDirectory, name: string): TargetDirecto
 }
 
 /** File.copy cannot choose the name of an Android document, and lists the directory again for each file. */
-async function copyContent(source: File, destination: File): Promise<void> {
+async function copyContent(source: File, destination: File, onWrite: WriteListener): Promise<void> {
   const reader = source.open(FileMode.ReadOnly);
   try {
     const writer = destination.open(FileMode.WriteOnly);
@@ -46,6 +49,7 @@ async function copyContent(source: File, destination: File): Promise<void> {
       let bytes = await reader.readBytes(COPY_BUFFER_BYTES);
       while (bytes.length > 0) {
         await writer.writeBytes(bytes);
+        onWrite(bytes.length);
         bytes = await reader.readBytes(COPY_BUFFER_BYTES);
       }
     } finally {
@@ -56,7 +60,11 @@ async function copyContent(source: File, destination: File): Promise<void> {
   }
 }
 
-async function saveFile(root: TargetDirectory, { uri, directoryNames, name }: ExportedFile): Promise<void> {
+async function saveFile(
+  root: TargetDirectory,
+  { uri, directoryNames, name }: ExportedFile,
+  onWrite: WriteListener,
+): Promise<void> {
   const source = new File(uri);
   const target = directoryNames.reduce(getChildDirectory, root);
   // Android appends ".txt" to the name if the type is null. Neither system's createFile replaces a file.
@@ -65,7 +73,7 @@ async function saveFile(root: TargetDirectory, { uri, directoryNames, name }: Ex
     source.type || UNKNOWN_MIME_TYPE,
   );
   try {
-    await copyContent(source, destination);
+    await copyContent(source, destination, onWrite);
   } catch (error) {
     destination.delete();
     throw error;
@@ -84,13 +92,21 @@ export const nativeFileActions: FileActions = {
   // No mimeType: iOS would append that type's preferred extension to the name.
   share: (uri) => shareAsync(uri),
 
-  async saveToDirectory(files, onProgress) {
+  async saveToDirectory(files, { signal, onProgress }) {
     const directory = await pickSystemDirectory();
     if (!directory) return false;
     const root = openTargetDirectory(directory);
-    for (const [index, file] of files.entries()) {
-      await saveFile(root, file);
-      onProgress?.(index + 1);
+    let savedCount = 0;
+    let savedBytes = 0;
+    const reportProgress: WriteListener = (byteCount) => {
+      savedBytes += byteCount;
+      onProgress({ savedCount, savedBytes });
+      if (signal.aborted) throw new Error("signal aborted saveToDirectory");
+    };
+    for (const file of files) {
+      reportProgress(0);
+      await saveFile(root, file, reportProgress);
+      savedCount += 1;
     }
     return true;
   },

@@ -7,6 +7,12 @@ export interface ExportedFile {
   name: string;
 }
 
+export interface SaveOptions {
+  signal: AbortSignal;
+  /** Called once the directory is chosen, and after each write. `savedCount` counts complete files. */
+  onProgress(progress: { savedCount: number; savedBytes: number }): void;
+}
+
 /** Hands the app's own files to the user's other apps and storage. */
 export interface FileActions {
   /** Shows the file in a viewer, or the share sheet if no app can show it. */
@@ -14,10 +20,7 @@ export interface FileActions {
   share(uri: FileUri): Promise<void>;
   /**
    * Asks for a directory and copies `files` into it, numbering any name that is taken. Resolves to false if
-   * the user cancels. On a failure it rejects, and leaves no incomplete file.
+   * the user chooses none. On a failure or an abort it rejects, and leaves no incomplete file.
    */
-  saveToDirectory(
-    files: readonly ExportedFile[],
-    onProgress?: (savedCount: number) => void,
-  ): Promise<boolean>;
+  saveToDirectory(files: readonly ExportedFile[], options: SaveOptions): Promise<boolean>;
 }

@@ -13,10 +13,13 @@ async function downloadFile(uri: FileUri): Promise<void> {
 export const browserFileActions: FileActions = {
   open: downloadFile,
   share: downloadFile,
-  async saveToDirectory(files, onProgress) {
-    for (const [index, file] of files.entries()) {
-      await downloadFile(file.uri);
-      onProgress?.(index + 1);
+  async saveToDirectory(files, { signal, onProgress }) {
+    let savedBytes = 0;
+    for (const [savedCount, { uri }] of files.entries()) {
+      onProgress({ savedCount, savedBytes });
+      signal.throwIfAborted();
+      await downloadFile(uri);
+      savedBytes += getBlob(uri).size;
     }
     return true;
   },

@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "../../common/logger";
+import type { SaveOptions } from "../../platform/fileActions";
 import type { FileUri } from "../../platform/fileSystem";
 import { showToast } from "../../ui/toastStore";
 import { useAction } from "../../ui/useAction";
 import { useServices } from "../../ui/useServices";
+import { getErrorCode } from "../fileErrors";
 import type { ReceivedFile } from "../transferTypes";
+import { trackSave } from "./runningSave";
 
 /** What the commands need of a received file. */
 export type StoredFile = Pick<
@@ -28,10 +30,6 @@ export function useFileCommands(): FileCommands {
   const { fileActions, gallery, permissions, logger } = useServices().platform;
   const runAction = useAction();
 
-  function showSaveProgress(savedCount: number, total: number): void {
-    showToast({ message: t("files.actions.saving", { savedCount: Math.min(savedCount + 1, total), total }) });
-  }
-
   async function requestGalleryPermission(): Promise<boolean> {
     if (await gallery.requestPermission()) return true;
     showToast({
@@ -45,18 +43,31 @@ export function useFileCommands(): FileCommands {
     return false;
   }
 
-  async function addFilesToGallery(files: readonly StoredFile[]): Promise<void> {
-    if (!(await requestGalleryPermission())) return;
+  /** Resolves to the number of files that the gallery refused. */
+  async function addEachToGallery(
+    files: readonly StoredFile[],
+    { signal, onProgress }: SaveOptions,
+  ): Promise<number> {
     let failedCount = 0;
-    for (const [index, { uri }] of files.entries()) {
-      showSaveProgress(index, files.length);
+    let savedBytes = 0;
+    for (const [index, { uri, sizeBytes }] of files.entries()) {
+      if (signal.aborted) break;
+      onProgress({ savedCount: index - failedCount, savedBytes });
       try {
         await gallery.addFile(uri);
       } catch (error) {
-        logger.warn(`gallery.addFile failed: ${getErrorMessage(error)}`);
+        logger.warn(`gallery.addFile failed: ${getErrorCode(error)}`);
         failedCount += 1;
       }
+      savedBytes += sizeBytes;
     }
+    return failedCount;
+  }
+
+  async function addFilesToGallery(files: readonly StoredFile[]): Promise<void> {
+    if (!(await requestGalleryPermission())) return;
+    const failedCount = await trackSave(files, (options) => addEachToGallery(files, options));
+    if (failedCount === null) return;
     showToast(
       failedCount === 0
         ? { message: t("files.actions.savedToGallery", { count: files.length }), tone: "success" }
@@ -65,10 +76,12 @@ export function useFileCommands(): FileCommands {
   }
 
   async function copyFilesToDirectory(files: readonly StoredFile[]): Promise<void> {
-    const isSaved = await fileActions.saveToDirectory(
-      files.map(({ uri, name, directoryPath }) => ({ uri, name, directoryNames: directoryPath })),
-      (savedCount) => showSaveProgress(savedCount, files.length),
-    );
+    const exportedFiles = files.map(({ uri, name, directoryPath }) => ({
+      uri,
+      name,
+      directoryNames: directoryPath,
+    }));
+    const isSaved = await trackSave(files, (options) => fileActions.saveToDirectory(exportedFiles, options));
     if (isSaved)
       showToast({ message: t("files.actions.savedToDirectory", { count: files.length }), tone: "success" });
   }
