@@ -7,6 +7,7 @@ import { CallOverlay } from "../calls/ui/CallOverlay";
 import { ConnectionSheets } from "../sessions/ui/ConnectionSheets";
 import { ShareHost } from "../sharing/ui/ShareHost";
 import { PickWhileWaitingAction } from "../transfers/ui/PickWhileWaitingAction";
+import { SaveProgressSheet } from "../transfers/ui/SaveProgressSheet";
 import { TransferOfferHost } from "../transfers/ui/TransferOfferHost";
 import { ToastHost } from "../ui/ToastHost";
 import { useTheme } from "../ui/useTheme";
@@ -20,6 +21,7 @@ export function RootLayout(): ReactNode {
         <BackgroundHost />
         <CallOverlay />
         <ShareHost />
+        <SaveProgressSheet />
         <TransferOfferHost />
         <ConnectionSheets renderWaitingAction={(attempt) => <PickWhileWaitingAction attempt={attempt} />} />
       </PortalProvider>
