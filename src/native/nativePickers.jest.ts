@@ -3,10 +3,14 @@ import { getDocumentAsync } from "expo-document-picker";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { Platform } from "react-native";
 
+import { FileStorage } from "../../modules/file-storage";
 import { createCodedError, Directory } from "../../test/support/fakeExpoFileSystem";
 import { nativePickers } from "./nativePickers";
 
 jest.mock("expo-file-system", () => jest.requireActual("../../test/support/fakeExpoFileSystem"));
+jest.mock("../../modules/file-storage", () => ({
+  FileStorage: { getDirectoryName: jest.fn(), persistReadAccess: jest.fn() },
+}));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-image-picker", () => ({
   launchImageLibraryAsync: jest.fn(),
@@ -28,6 +32,14 @@ describe("pickDocuments", () => {
     expect(await nativePickers.pickDocuments()).toEqual([
       { uri: "content://documents/7", name: "a.pdf", mimeType: null, isTemporary },
     ]);
+  });
+
+  it("keeps an Android document readable after a restart", async () => {
+    jest.replaceProperty(Platform, "OS", "android");
+    const assets = [{ uri: "content://documents/8", name: "a.pdf", lastModified: 0 }];
+    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+    await nativePickers.pickDocuments();
+    expect(FileStorage.persistReadAccess).toHaveBeenLastCalledWith(["content://documents/8"]);
   });
 
   it("resolves to no files on cancellation", async () => {
@@ -53,10 +65,11 @@ describe("pickOriginalMedia", () => {
 });
 
 describe("pickDirectory", () => {
-  it("removes the volume from an Android directory's name", async () => {
+  it("uses the display name of an Android directory whose id is opaque", async () => {
     jest.replaceProperty(Platform, "OS", "android");
-    Directory.pickDirectoryAsync.mockResolvedValue(new Directory("content://storage/tree/primary%3ADCIM"));
-    expect(await nativePickers.pickDirectory()).toMatchObject({ name: "DCIM" });
+    Directory.pickDirectoryAsync.mockResolvedValue(new Directory("content://downloads/tree/msd%3A12"));
+    jest.mocked(FileStorage.getDirectoryName).mockReturnValue("Trip");
+    expect(await nativePickers.pickDirectory()).toMatchObject({ name: "Trip" });
   });
 
   it("rejects on a failure other than cancellation", async () => {

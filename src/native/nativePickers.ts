@@ -3,16 +3,24 @@ import { Paths } from "expo-file-system";
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from "expo-image-picker";
 import { Platform } from "react-native";
 
+import { FileStorage } from "../../modules/file-storage";
 import type { Pickers } from "../platform/pickers";
 import { pickSystemDirectory } from "./pickSystemDirectory";
 
-/** An Android document id starts with its volume, as in "primary:DCIM". */
-const VOLUME_PREFIX = /^[^:]*:(?=.)/;
+/** Android 10 keeps 128 persisted grants for an app. */
+const MAX_PERSISTED_DOCUMENT_COUNT = 100;
 
 export const nativePickers: Pickers = {
   async pickDocuments() {
     const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
-    return (assets ?? []).map(({ uri, name, mimeType }) => ({
+    if (!assets) return [];
+    if (Platform.OS === "android") {
+      // The picker's own grant ends with the activity, and Retry needs the source after a restart.
+      await FileStorage.persistReadAccess(
+        assets.slice(0, MAX_PERSISTED_DOCUMENT_COUNT).map(({ uri }) => uri),
+      );
+    }
+    return assets.map(({ uri, name, mimeType }) => ({
       uri,
       name: name || Paths.basename(uri),
       mimeType: mimeType ?? null,
@@ -40,6 +48,8 @@ export const nativePickers: Pickers = {
     const directory = await pickSystemDirectory();
     if (!directory) return null;
     const { uri, name } = directory;
-    return { uri, name: Platform.OS === "android" ? name.replace(VOLUME_PREFIX, "") : name };
+    // On Android `name` is the document id, which can be opaque.
+    const displayName = Platform.OS === "android" ? FileStorage.getDirectoryName(uri) : null;
+    return { uri, name: displayName ?? name };
   },
 };
