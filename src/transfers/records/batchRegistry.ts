@@ -20,6 +20,7 @@ const SAVE_DELAY_MS = 1000;
 /** A large change is saved in steps, so that encryption never blocks the JavaScript thread for long. */
 const MAX_PAGES_PER_SAVE = 16;
 const BACKLOG_SAVE_DELAY_MS = 100;
+const RETRY_SAVE_DELAY_MS = 5000;
 
 type NewBatch = Pick<BatchRecord, "peerId" | "direction" | "wireId" | "isAttachment" | "summary">;
 
@@ -45,7 +46,8 @@ export class BatchRegistry {
   private readonly batchesById = new Map<string, BatchModel>();
   private readonly batchesByWireKey = new Map<string, BatchModel>();
   private readonly dirtyBatches = new Set<BatchModel>();
-  private readonly deletedBatches = new Set<BatchModel>();
+  /** Writes that have failed so far, oldest first. */
+  private readonly pendingWrites = new Set<() => void>();
   private saveTimer: ReturnType<typeof setTimeout> | null = null;
   private isDisposed = false;
 
@@ -111,10 +113,7 @@ export class BatchRegistry {
     this.batchesById.delete(batch.id);
     this.batchesByWireKey.delete(getWireKey(peerId, direction, wireId));
     this.dirtyBatches.delete(batch);
-    if (isStored(batch)) {
-      this.deletedBatches.add(batch);
-      this.trySaving(() => this.deleteRows());
-    }
+    if (isStored(batch)) this.addPendingWrite(() => this.deleteRows(batch));
     this.changeEvents.emit();
   }
 
@@ -123,14 +122,18 @@ export class BatchRegistry {
     this.savePages(batch, batch.listPagesOf(files));
   }
 
-  /** Logs and returns false if the records cannot be stored. */
-  trySaveFiles(batch: BatchModel, files: readonly FileRecord[]): boolean {
-    return this.trySaving(() => this.saveFiles(batch, files));
+  /** Calls `onSaved` once the records are stored: at once, or after a full disk has room again. */
+  saveFilesOrDefer(batch: BatchModel, files: readonly FileRecord[], onSaved: () => void): void {
+    this.addPendingWrite(() => {
+      if (!this.batchesById.has(batch.id)) return;
+      this.saveFiles(batch, files);
+      onSaved();
+    });
   }
 
   dispose(): void {
-    if (this.saveTimer) clearTimeout(this.saveTimer);
     this.saveChanges(Infinity);
+    if (this.saveTimer) clearTimeout(this.saveTimer);
     this.isDisposed = true;
   }
 
@@ -153,30 +156,39 @@ export class BatchRegistry {
     this.saveTimer ??= setTimeout(() => {
       this.saveTimer = null;
       const isSaved = this.saveChanges(MAX_PAGES_PER_SAVE);
-      // After a failure the next change tries again.
-      if (isSaved && this.dirtyBatches.size > 0) this.scheduleSave(BACKLOG_SAVE_DELAY_MS);
+      if (!isSaved) this.scheduleSave(RETRY_SAVE_DELAY_MS);
+      else if (this.dirtyBatches.size > 0) this.scheduleSave(BACKLOG_SAVE_DELAY_MS);
     }, delayMs);
   }
 
   private saveChanges(maxPagesPerBatch: number): boolean {
     return this.trySaving(() => {
-      this.deleteRows();
+      this.runPendingWrites();
       for (const batch of this.dirtyBatches) {
         this.savePages(batch, [...batch.dirtyPages].slice(0, maxPagesPerBatch));
       }
     });
   }
 
-  private deleteRows(): void {
-    for (const batch of this.deletedBatches) {
-      this.storage.runInTransaction(() => {
-        this.batchTable.delete(batch.id);
-        for (let index = 0; index < batch.pageCount; index++) {
-          this.pageTable.delete(formatTransferId(batch.id, index));
-        }
-      });
-      this.deletedBatches.delete(batch);
+  private addPendingWrite(write: () => void): void {
+    this.pendingWrites.add(write);
+    if (!this.trySaving(() => this.runPendingWrites())) this.scheduleSave(RETRY_SAVE_DELAY_MS);
+  }
+
+  private runPendingWrites(): void {
+    for (const write of this.pendingWrites) {
+      write();
+      this.pendingWrites.delete(write);
     }
+  }
+
+  private deleteRows(batch: BatchModel): void {
+    this.storage.runInTransaction(() => {
+      this.batchTable.delete(batch.id);
+      for (let index = 0; index < batch.pageCount; index++) {
+        this.pageTable.delete(formatTransferId(batch.id, index));
+      }
+    });
   }
 
   private trySaving(save: () => void): boolean {

@@ -151,8 +151,10 @@ export class OutgoingRun {
   /** Saves first: after a kill, a file that is not recorded as done needs its source for Retry. */
   private releaseTemporarySources(files: readonly FileRecord[]): void {
     const { registry, sources } = this.options;
-    if (files.length === 0 || !registry.trySaveFiles(this.batch, files)) return;
-    for (const file of files) sources.releaseFile(this.batch, file);
+    if (files.length === 0) return;
+    registry.saveFilesOrDefer(this.batch, files, () => {
+      for (const file of files) sources.releaseFile(this.batch, file);
+    });
   }
 
   private advance(): void {

@@ -1,6 +1,6 @@
 import { cpSync, existsSync } from "node:fs";
 
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { installFakeClock } from "../../../test/support/fakeClock";
 import { createTemporaryDirectory } from "../../../test/support/temporaryDirectory";
@@ -92,4 +92,20 @@ test("a kill before the batch is saved leaves no temporary source", async () => 
   const restartedSender = await killAndRestart(sender);
 
   expect([existsSync(photo.uri), listTemporarySources(restartedSender)]).toEqual([false, []]);
+});
+
+test("a source that a full database kept is deleted once the database has room", async () => {
+  installFakeClock();
+  const { sender, receiver } = await createTransferPair();
+  const runSql = vi.spyOn(sender.storage.database, "run").mockImplementation(() => {
+    throw new Error("database or disk is full");
+  });
+  await completeTransfer(sender, receiver, [createPhoto()]);
+  await vi.advanceTimersByTimeAsync(1000);
+  const countWhileFull = listTemporarySources(sender).length;
+
+  runSql.mockRestore();
+  await vi.advanceTimersByTimeAsync(5000);
+
+  expect([countWhileFull, listTemporarySources(sender).length]).toEqual([1, 0]);
 });
