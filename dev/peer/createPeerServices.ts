@@ -17,8 +17,9 @@ export async function createPeerServices({
   ...directories
 }: PeerServiceOptions): Promise<Services> {
   const loopbackPlatform = createNodePlatform({ ...directories, address: "127.0.0.1" });
-  const lanAdapters = isLanEnabled && (await import("./adapters/lanAdapters")).createLanAdapters();
-  const services = await createServices({ ...loopbackPlatform, ...lanAdapters }, { port });
+  const logger = { warn: (message: string): void => console.error(`Warning: ${message}`) };
+  const lanAdapters = isLanEnabled && (await import("./adapters/lanAdapters")).createLanAdapters(logger);
+  const services = await createServices({ ...loopbackPlatform, ...lanAdapters, logger }, { port });
   const { identity, calls } = services;
   if (identity.displayName.get() === "") await identity.setDisplayName(sanitizePeerName(hostname()));
   // The laptop peer has no audio.

@@ -96,6 +96,14 @@ test("a missing PATH exits 1 and is named", async () => {
   expect(await exit).toEqual({ exitCode: 1, output: expect.stringContaining("missing.txt is not a file") });
 });
 
+test("an empty directory exits 1 and is named", async () => {
+  const directory = createTemporaryDirectory();
+
+  const { exit } = startPeer(["send", "--host", "127.0.0.1", directory]);
+
+  expect(await exit).toEqual({ exitCode: 1, output: `PATH ${directory} holds no files\n` });
+});
+
 test.each([
   [["send", "a.txt"], "--host is required"],
   [["send", "--host", "example", "a.txt"], "--host example is not an IPv4 address"],

@@ -3,6 +3,7 @@ import { formatEndpoint } from "../../src/sessions/formatEndpoint";
 import type { IncomingRequest } from "../../src/sessions/sessionTypes";
 import type { ReceiveOptions } from "./commandLine";
 import { createPeerServices } from "./createPeerServices";
+import { formatStoppedBatch } from "./failureMessages";
 import { askConfirmation, formatDevice, formatSelection } from "./terminal";
 
 const TRUST_LABELS = { new: "first time", trusted: "trusted", changed: "FINGERPRINT CHANGED" };
@@ -34,11 +35,10 @@ export async function runReceiveCommand(options: ReceiveOptions): Promise<void> 
   }
 
   watchQueue(sessions.requests, async (request) => {
-    const session = sessions.answerRequest(
-      request.id,
-      (await confirmRequest(request)) ? "accept" : "decline",
-    );
+    const isAccepted = await confirmRequest(request);
+    const session = sessions.answerRequest(request.id, isAccepted ? "accept" : "decline");
     if (session) console.log(`Connected to ${formatDevice(request.device)}`);
+    else if (isAccepted) console.log("The request has expired or was cancelled");
   });
   watchQueue(transfers.offers, async (offer) => {
     const isAccepted = await askUnlessAcceptingAll(
@@ -49,10 +49,7 @@ export async function runReceiveCommand(options: ReceiveOptions): Promise<void> 
   });
   transfers.onBatchSettled((batch) => {
     if (batch.state === "done") console.log(`Received and verified ${formatSelection(batch)}`);
-    else
-      console.log(
-        `Verified ${batch.doneCount} of ${batch.fileCount} files; stopped with ${batch.stopReason}`,
-      );
+    else console.log(formatStoppedBatch(batch));
   });
   for (const signal of ["SIGINT", "SIGTERM"]) {
     process.once(signal, () => void services.dispose().then(() => process.exit()));
@@ -63,5 +60,7 @@ export async function runReceiveCommand(options: ReceiveOptions): Promise<void> 
   if (port === null) throw new Error("No LAN interface is available to listen on");
   const endpoints = platform.lanMonitor.get().map(({ address }) => formatEndpoint({ host: address, port }));
   const device = formatDevice({ name: identity.displayName.get(), fingerprint: identity.fingerprint });
+  if (options.port !== 0 && port !== options.port) console.log(`Port ${options.port} is not available`);
   console.log(`Listening on ${endpoints.join(", ")} as ${device}`);
+  console.log(`Saving files to ${options.outputDirectory}`);
 }

@@ -2,26 +2,27 @@ import { statSync } from "node:fs";
 import path from "node:path";
 
 import { formatEndpoint } from "../../src/sessions/formatEndpoint";
-import type { AttemptFailure, Session, SessionService } from "../../src/sessions/sessionTypes";
-import type { Batch, SourceFile, TransferService } from "../../src/transfers/transferTypes";
+import type { Session, SessionService } from "../../src/sessions/sessionTypes";
+import {
+  SelectionError,
+  type Batch,
+  type SourceFile,
+  type TransferService,
+} from "../../src/transfers/transferTypes";
 import type { SendOptions } from "./commandLine";
 import { createPeerServices } from "./createPeerServices";
+import { ATTEMPT_FAILURE_MESSAGES, formatStoppedBatch, SELECTION_FAILURE_MESSAGES } from "./failureMessages";
 import { askConfirmation, formatDevice, formatSelection } from "./terminal";
-
-const FAILURE_HINTS: Partial<Record<AttemptFailure, string>> = {
-  nonLocalAddress: "the address is not on a local network",
-  refused: "nothing is listening on that port",
-  timeout: "the address did not answer",
-  approvalTimeout: "nobody answered the request",
-  busy: "the other device already has 5 connections",
-};
 
 async function listSourceFiles(transfers: TransferService, sourcePath: string): Promise<SourceFile[]> {
   const stats = statSync(sourcePath, { throwIfNoEntry: false });
   const source = { uri: sourcePath, name: path.basename(sourcePath) };
-  if (stats?.isDirectory()) return transfers.listDirectory(source);
   if (stats?.isFile()) return [source];
-  throw new Error(`PATH ${sourcePath} is not a file or a directory`);
+  if (!stats?.isDirectory()) throw new Error(`PATH ${sourcePath} is not a file or a directory`);
+  return transfers.listDirectory(source).catch((error: unknown) => {
+    if (!(error instanceof SelectionError)) throw error;
+    throw new Error(`PATH ${sourcePath} ${SELECTION_FAILURE_MESSAGES[error.failure]}`);
+  });
 }
 
 async function connectToHost(
@@ -44,7 +45,9 @@ async function connectToHost(
   const result = await sessions.connect({ kind: "address", endpoint });
   if (result.status === "connected") return result.session;
   const reason =
-    result.status === "failed" ? (FAILURE_HINTS[result.failure] ?? result.failure) : result.status;
+    result.status === "failed"
+      ? ATTEMPT_FAILURE_MESSAGES[result.failure]
+      : "the changed fingerprint was not accepted";
   throw new Error(`Could not connect to ${formatEndpoint(endpoint)}: ${reason}`);
 }
 
@@ -86,10 +89,7 @@ export async function runSendCommand(options: SendOptions): Promise<void> {
   await services.dispose();
 
   if (process.stdout.isTTY) process.stdout.write("\u001b[K");
-  if (batch.state !== "done")
-    throw new Error(
-      `Verified ${batch.doneCount} of ${batch.fileCount} files; stopped with ${batch.stopReason}`,
-    );
+  if (batch.state !== "done") throw new Error(formatStoppedBatch(batch));
   console.log(`Sent and verified ${formatSelection(batch)}`);
   // An answered question would otherwise keep the process waiting on standard input.
   process.stdin.destroy();

@@ -13,6 +13,8 @@ export function askConfirmation(question: string): Promise<boolean> {
     inputLines ??= createInterface({ input: process.stdin })[Symbol.asyncIterator]();
     process.stdout.write(`${question} [y/N] `);
     const line = await inputLines.next();
+    // Only a terminal echoes the newline of an answer.
+    if (line.done || !process.stdin.isTTY) process.stdout.write("\n");
     return !line.done && /^y(es)?$/i.test(line.value.trim());
   });
   return lastAnswer;
@@ -23,5 +25,6 @@ export function formatDevice({ name, fingerprint }: Pick<DeviceClaim, "name" | "
 }
 
 export function formatSelection({ fileCount, totalBytes }: SelectionSummary): string {
-  return `${fileCount} ${fileCount === 1 ? "file" : "files"}, ${(totalBytes / 1e6).toFixed(1)} MB`;
+  const size = totalBytes < 1e5 ? `${totalBytes} B` : `${(totalBytes / 1e6).toFixed(1)} MB`;
+  return `${fileCount} ${fileCount === 1 ? "file" : "files"}, ${size}`;
 }

@@ -2,6 +2,7 @@ import { networkInterfaces } from "node:os";
 
 import { Bonjour, type Service } from "bonjour-service";
 
+import { getErrorMessage, type Logger } from "../../../src/common/logger";
 import { createStore } from "../../../src/common/store";
 import type { LanInterface } from "../../../src/platform/lanMonitor";
 import type { ServicePlatform } from "../../../src/platform/platform";
@@ -35,17 +36,21 @@ function toResolvedService({ name, port, txt, addresses }: Service): ResolvedSer
   };
 }
 
-function createBonjourDiscovery(): ServiceDiscovery {
+function createBonjourDiscovery(logger: Logger): ServiceDiscovery {
   let bonjour: Bonjour | undefined;
+  const logError = (error: unknown): void =>
+    logger.warn(`Sending an mDNS response failed: ${getErrorMessage(error)}`);
   // The multicast socket opens on first use, so the send command never opens it.
-  const getBonjour = (): Bonjour => (bonjour ??= new Bonjour());
+  const getBonjour = (): Bonjour => (bonjour ??= new Bonjour({}, logError));
   return {
     publish({ instanceName, port, txt }) {
       const service = getBonjour().publish({ ...SERVICE_TYPE, name: instanceName, port, txt });
       return () => service.stop?.();
     },
     browse({ onResolved, onRemoved }) {
-      const browser = getBonjour().find(SERVICE_TYPE, (service) => onResolved(toResolvedService(service)));
+      const reportService = (service: Service): void => onResolved(toResolvedService(service));
+      const browser = getBonjour().find(SERVICE_TYPE, reportService);
+      browser.on("txt-update", reportService);
       browser.on("down", (service) => onRemoved(service.name));
       return () => browser.stop();
     },
@@ -53,10 +58,12 @@ function createBonjourDiscovery(): ServiceDiscovery {
 }
 
 /** The adapters that `--lan` selects. Interfaces are listed once, at start-up. */
-export function createLanAdapters(): Pick<ServicePlatform, "sockets" | "lanMonitor" | "serviceDiscovery"> {
+export function createLanAdapters(
+  logger: Logger,
+): Pick<ServicePlatform, "sockets" | "lanMonitor" | "serviceDiscovery"> {
   return {
     sockets: createNodeSockets("0.0.0.0"),
     lanMonitor: createStore(listLanInterfaces()),
-    serviceDiscovery: createBonjourDiscovery(),
+    serviceDiscovery: createBonjourDiscovery(logger),
   };
 }
