@@ -18,6 +18,7 @@ import { showToast } from "../ui/toastStore";
 import { useAction } from "../ui/useAction";
 import { useIsConnected } from "../ui/usePeer";
 import { useServices } from "../ui/useServices";
+import { useDisconnect } from "./useDisconnect";
 
 export interface SessionMenuProps {
   peer: Peer;
@@ -27,9 +28,10 @@ export interface SessionMenuProps {
 
 export function SessionMenu({ peer, isOpen, onClose }: SessionMenuProps): ReactNode {
   const { t } = useTranslation();
-  const { identity, peers, sessions } = useServices();
+  const { identity, peers } = useServices();
   const runAction = useAction();
   const isConnected = useIsConnected(peer.id);
+  const { disconnect, confirmationSheet } = useDisconnect(peer);
   const [openSheet, setOpenSheet] = useState<"edit" | "fingerprints" | "block" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const name = peer.displayName;
@@ -53,12 +55,7 @@ export function SessionMenu({ peer, isOpen, onClose }: SessionMenuProps): ReactN
       onPress: () => setOpenSheet("fingerprints"),
     },
   ];
-  if (isConnected)
-    items.push({
-      label: t("connections.disconnect"),
-      icon: PlugsIcon,
-      onPress: () => sessions.disconnect(peer.id),
-    });
+  if (isConnected) items.push({ label: t("connections.disconnect"), icon: PlugsIcon, onPress: disconnect });
   if (!peers.isBlocked(peer.fingerprint)) {
     items.push({
       label: t("connections.session.block"),
@@ -84,6 +81,7 @@ export function SessionMenu({ peer, isOpen, onClose }: SessionMenuProps): ReactN
         />
         <Button label={t("common.done")} variant="neutral" onPress={closeSheet} />
       </Sheet>
+      {confirmationSheet}
       <EditDeviceSheet peerId={openSheet === "edit" ? peer.id : null} onClose={closeSheet} />
       <ConfirmSheet
         isOpen={openSheet === "block"}

@@ -3,6 +3,7 @@ import { QuestionIcon } from "phosphor-react-native/src/icons/Question";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { CallBar } from "../calls/ui/CallBar";
 import { CallSegment } from "../calls/ui/CallSegment";
@@ -14,7 +15,7 @@ import type { SessionSegment } from "../ui/navigation";
 import { PageHeader } from "../ui/PageHeader";
 import { Screen } from "../ui/Screen";
 import { SPACING } from "../ui/theme";
-import { usePeer } from "../ui/usePeer";
+import { useIsConnected, usePeer } from "../ui/usePeer";
 import { useServices } from "../ui/useServices";
 import { useStoreSelector } from "../ui/useStore";
 import { DisconnectedBanner } from "./DisconnectedBanner";
@@ -26,6 +27,9 @@ export function SessionScreen(): ReactNode {
   const params = useLocalSearchParams<{ peerId?: string; segment?: string }>();
   const peer = usePeer(params.peerId ?? "");
   const isCallActive = useStoreSelector(useServices().calls.current, (call) => call !== null);
+  const isConnected = useIsConnected(params.peerId ?? "");
+  // On a small phone, a banner would push the composer under the keyboard.
+  const hasRoomForBanner = useKeyboardState(({ isVisible }) => !isVisible);
   const segment = SESSION_SEGMENTS.find((name) => name === params.segment) ?? "files";
   const selectSegment = (name: SessionSegment): void => router.setParams({ segment: name });
 
@@ -48,8 +52,8 @@ export function SessionScreen(): ReactNode {
         <SegmentBar peerId={peer.id} selectedSegment={segment} onSelect={selectSegment} />
         <CallBar />
       </View>
-      <DisconnectedBanner peer={peer} />
-      {segment !== "call" && <SaveDeviceBanner peerId={peer.id} />}
+      {hasRoomForBanner && <DisconnectedBanner peer={peer} />}
+      {hasRoomForBanner && isConnected && segment !== "call" && <SaveDeviceBanner peerId={peer.id} />}
       <View style={styles.segment}>
         {segment === "chat" && <ChatSegment peerId={peer.id} isCallActive={isCallActive} />}
         {segment === "files" && <FilesSegment peerId={peer.id} />}

@@ -26,6 +26,7 @@ export function PermissionsPage(): ReactNode {
     setIsRequesting(true);
     for (const name of REQUESTED_PERMISSIONS) await runAction(() => platform.permissions.request(name));
     await completeOnboarding();
+    setIsRequesting(false);
   }
 
   return (

@@ -181,6 +181,17 @@ test("Block on the responder blocks the changed fingerprint and opens no session
   expect(await listPeers(page)).toMatchObject([{ isConnected: false }]);
 });
 
+test("an unknown device can be blocked after declining it", async () => {
+  const page = await openPhoneWithRequests(["Tablet"]);
+  await clickSheetButton(page, "Decline");
+
+  await page.getByRole("alert").getByRole("button", { name: "Block" }).click();
+
+  expect(await page.evaluate(() => preview.phone.peers.blockedDevices.get())).toMatchObject([
+    { name: "Tablet" },
+  ]);
+});
+
 test("a dial from a newer protocol version says that this phone must update", async () => {
   const page = await openPhone();
   await addNearbyDevices(page, ["Tablet"]);

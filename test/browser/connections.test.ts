@@ -57,3 +57,15 @@ test("the session's menu saves the device", async () => {
     groupId: null,
   });
 });
+
+test("the session's menu asks before disconnecting during a call", async () => {
+  const { page, peerId } = await openConnections();
+  await clickButton(page, "Kitchen tablet, Connected");
+  await page.evaluate((id) => preview.phone.calls.placeCall(id), peerId);
+
+  await clickButton(page, "More options");
+  await clickButton(page, "Disconnect");
+
+  await page.getByRole("heading", { name: "Disconnect Kitchen tablet?" }).waitFor();
+  expect(await page.evaluate(() => preview.phone.sessions.active.get().size)).toBe(1);
+});

@@ -36,6 +36,7 @@ test("the request sheets", async () => {
     await captureSheet(page, `request-${state}`, "Decline");
     await clickSheetButton(page, "Decline");
   }
+  await captureScreen(page, "request-declined");
 
   await requestFromDevice(page, "Studio laptop");
   await captureSheet(page, "request-fingerprint-changed", "Block");

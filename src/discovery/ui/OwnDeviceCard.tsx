@@ -12,7 +12,7 @@ import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
 import { RADII, SPACING } from "../../ui/theme";
 import { useServices } from "../../ui/useServices";
-import { useStore } from "../../ui/useStore";
+import { useStore, useStoreSelector } from "../../ui/useStore";
 import { createThemedStyles } from "../../ui/useTheme";
 
 export function OwnDeviceCard({ onShowCode }: { onShowCode(): void }): ReactNode {
@@ -22,7 +22,11 @@ export function OwnDeviceCard({ onShowCode }: { onShowCode(): void }): ReactNode
   const displayName = useStore(identity.displayName);
   const endpoint = useStore(discovery.ownEndpoint);
   const status = useStore(discovery.status);
-  const isVisible = endpoint !== null && (status === "searching" || status === "browsing");
+  const isPermissionUndetermined = useStore(discovery.permissionStatus) === "undetermined";
+  // iOS can grant the permission through a prompt that browsing raised, which only a found device reveals.
+  const hasDevices = useStoreSelector(discovery.devices, (devices) => devices.length > 0);
+  const isDiscovering = status === "searching" || status === "browsing";
+  const isVisible = endpoint !== null && isDiscovering && (hasDevices || !isPermissionUndetermined);
   return (
     <View style={styles.card}>
       <Avatar fingerprint={identity.fingerprint} size={56} />

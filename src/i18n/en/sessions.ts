@@ -20,6 +20,7 @@ export const sessions = {
     compare: "Check that their screen shows the same fingerprint.",
     knownNameTitle: "Same name, different device",
     knownNameMessage: "You have connected to another device with this name. This is not that one.",
+    declined: "You declined {{name}}.",
     trustAndSave: "Trust & save",
   },
   changed: {
@@ -44,7 +45,7 @@ export const sessions = {
   failure: {
     tryAgain: "Try again",
     showConnections: "Show connections",
-    showSettings: "Open Settings",
+    showBlockedDevices: "Show blocked devices",
     declined: {
       title: "Declined",
       message: "{{name}} declined your request. If that was a mistake, wait 30 seconds and ask again.",
@@ -96,7 +97,7 @@ export const sessions = {
     },
     blocked: {
       title: "You blocked this device",
-      message: "To connect, unblock it under Blocked devices in Settings.",
+      message: "Unblock it, then connect again.",
     },
     handshakeFailed: {
       title: "Couldn’t connect securely",

@@ -23,7 +23,7 @@ import { ConnectionHelp } from "./ConnectionHelp";
 import { SheetHeading } from "./SheetHeading";
 import { useAttemptSubject } from "./useAttemptSubject";
 
-type NextStep = "tryAgain" | "showConnections" | "showSettings";
+type NextStep = "tryAgain" | "showConnections" | "showBlockedDevices";
 
 const PRESENTATIONS: Record<AttemptFailure, { icon: Icon; tone: Tone; nextStep?: NextStep }> = {
   // The other device repeats a decline for DECLINE_COOLDOWN_MS, so an immediate retry cannot succeed.
@@ -39,7 +39,7 @@ const PRESENTATIONS: Record<AttemptFailure, { icon: Icon; tone: Tone; nextStep?:
   refused: { icon: PlugsIcon, tone: "warning", nextStep: "tryAgain" },
   timeout: { icon: HourglassLowIcon, tone: "warning", nextStep: "tryAgain" },
   wrongDevice: { icon: ShieldWarningIcon, tone: "danger" },
-  blocked: { icon: ProhibitIcon, tone: "danger", nextStep: "showSettings" },
+  blocked: { icon: ProhibitIcon, tone: "danger", nextStep: "showBlockedDevices" },
   handshakeFailed: { icon: ShieldWarningIcon, tone: "warning", nextStep: "tryAgain" },
   connectionLost: { icon: PlugsIcon, tone: "warning", nextStep: "tryAgain" },
   storageFailed: { icon: HardDrivesIcon, tone: "danger", nextStep: "tryAgain" },
@@ -61,7 +61,7 @@ export function AttemptFailureNotice({ attempt, failure, onClose }: AttemptFailu
     onClose();
     if (nextStep === "tryAgain") return void connect(attempt.target);
     if (router.canDismiss()) router.dismissAll();
-    router.navigate(nextStep === "showConnections" ? "/connections" : "/settings");
+    router.navigate(nextStep === "showConnections" ? "/connections" : "/blocked");
   }
 
   return (

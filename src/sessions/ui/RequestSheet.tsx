@@ -2,6 +2,7 @@ import { Fragment, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { DeviceClaim } from "../../peers/peer";
 import { openSession } from "../../ui/navigation";
 import { Sheet } from "../../ui/Sheet";
 import { Text } from "../../ui/Text";
@@ -33,21 +34,37 @@ export function RequestSheet({ requests }: { requests: readonly IncomingRequest[
   const position = useQueuePosition(request?.id);
   const total = position + requests.length - 1;
 
-  function sendAnswer(requestId: string, answer: RequestAnswer): void {
+  /** An unknown device has no Session screen, so this is where the user can stop it from asking again. */
+  function offerBlock(device: DeviceClaim): void {
+    function blockDevice(): void {
+      peers.blockDevice(device);
+      showToast({ message: t("sessions.blocked") });
+    }
+    showToast({
+      message: t("sessions.request.declined", { name: device.name }),
+      action: { label: t("sessions.block"), onPress: () => void runAction(blockDevice) },
+    });
+  }
+
+  function sendAnswer({ id: requestId, device, trust }: IncomingRequest, answer: RequestAnswer): void {
     if (!sessions.requests.get().some(({ id }) => id === requestId)) return;
     const session = sessions.answerRequest(requestId, answer);
-    if (answer === "decline") return;
+    const isQueueEmpty = sessions.requests.get().length === 0;
+    if (answer === "decline") {
+      if (isQueueEmpty && trust.status === "new") offerBlock(device);
+      return;
+    }
     if (answer === "block") return showToast({ message: t("sessions.blocked") });
     if (!session) return showToast({ message: t("sessions.failure.storageFailed.message"), tone: "danger" });
 
     platform.haptics.play("success");
-    if (sessions.requests.get().length === 0) return openSession(session.peerId);
+    if (isQueueEmpty) return openSession(session.peerId);
     const name = peers.getPeer(session.peerId)?.displayName ?? "";
     showToast({ message: t("sessions.connected", { name }), tone: "success" });
   }
 
   function handleAnswer(answer: RequestAnswer): void {
-    if (request && !isGuarded) void runAction(() => sendAnswer(request.id, answer));
+    if (request && !isGuarded) void runAction(() => sendAnswer(request, answer));
   }
 
   return (
