@@ -28,15 +28,16 @@ type CoreAdapters = Pick<
 export function createCoreAdapters(): CoreAdapters {
   const appState = createNativeAppState();
   const fileSystem = createNativeFileSystem();
+  const serviceDiscovery = createNativeServiceDiscovery(nativeLogger);
   return {
     sockets: nativeSockets,
     lanMonitor: createNativeLanMonitor(appState),
-    serviceDiscovery: createNativeServiceDiscovery(nativeLogger),
+    serviceDiscovery,
     databaseFile: createNativeDatabaseFile(fileSystem),
     secureStore: nativeSecureStore,
     preferenceStore: nativePreferenceStore,
     fileSystem,
-    permissions: createNativePermissions(nativePreferenceStore),
+    permissions: createNativePermissions(nativePreferenceStore, serviceDiscovery),
     appState,
     logger: nativeLogger,
     systemInfo: nativeSystemInfo,

@@ -3,7 +3,7 @@ import Zeroconf from "react-native-zeroconf";
 
 import type { PreferenceStore } from "../platform/keyValueStores";
 import type { PermissionStatus } from "../platform/permissions";
-import { SERVICE_TYPE } from "./nativeServiceDiscovery";
+import { SERVICE_TYPE, type NativeServiceDiscovery } from "./nativeServiceDiscovery";
 
 export interface SystemPermission {
   getStatus(): Promise<PermissionStatus>;
@@ -16,7 +16,10 @@ const WAS_REQUESTED_KEY = "wasLocalNetworkRequested";
 const CHECK_TIMEOUT_SECONDS = 2;
 
 /** iOS has no status API: a check browses for a temporary service, and the first one shows the prompt. */
-export function createLocalNetworkPermission(preferenceStore: PreferenceStore): SystemPermission {
+export function createLocalNetworkPermission(
+  preferenceStore: PreferenceStore,
+  discovery: NativeServiceDiscovery,
+): SystemPermission {
   const zeroconf = new Zeroconf();
   zeroconf.removeDeviceListeners();
 
@@ -30,17 +33,20 @@ export function createLocalNetworkPermission(preferenceStore: PreferenceStore): 
     return wasPromptOpen || AppState.currentState === "inactive" ? checkAccess(request) : "denied";
   }
 
+  async function requestAccess(): Promise<PermissionStatus> {
+    const status = await checkAccess(true);
+    await preferenceStore.write(WAS_REQUESTED_KEY, "true");
+    return status;
+  }
+
   return {
     async getStatus() {
       const wasRequested = WAS_REQUESTED_KEY in (await preferenceStore.readAll());
       if (wasRequested) return checkAccess(false);
-      const isGranted = Platform.OS === "android" && (await checkAccess(false)) === "granted";
-      return isGranted ? "granted" : "undetermined";
+      // A browse has already shown the prompt, so the request only waits for the answer.
+      if (Platform.OS === "ios") return discovery.hasBrowsed() ? requestAccess() : "undetermined";
+      return (await checkAccess(false)) === "granted" ? "granted" : "undetermined";
     },
-    async request() {
-      const status = await checkAccess(true);
-      await preferenceStore.write(WAS_REQUESTED_KEY, "true");
-      return status;
-    },
+    request: requestAccess,
   };
 }

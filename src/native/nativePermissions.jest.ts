@@ -8,6 +8,7 @@ import { AppState, PermissionsAndroid, Platform } from "react-native";
 
 import { createMemoryStore } from "../../dev/preview/adapters/memoryStore";
 import { createNativePermissions } from "./nativePermissions";
+import { createNativeServiceDiscovery } from "./nativeServiceDiscovery";
 
 jest.mock("expo-audio", () => ({
   getRecordingPermissionsAsync: jest.fn(),
@@ -22,7 +23,8 @@ jest.mock("expo-notifications", () => ({
   requestPermissionsAsync: jest.fn(),
 }));
 
-const createPermissions = () => createNativePermissions(createMemoryStore());
+const createPermissions = (discovery = createNativeServiceDiscovery(console)) =>
+  createNativePermissions(createMemoryStore(), discovery);
 
 afterEach(() => void jest.restoreAllMocks());
 
@@ -69,6 +71,15 @@ describe("the local network permission on iOS", () => {
     addCheckResult(answer, "active");
 
     expect(await createPermissions().request("localNetwork")).toBe(answer);
+  });
+
+  it.each(["granted", "denied"])("returns %s from the prompt that a browse has shown", async (answer) => {
+    const discovery = createNativeServiceDiscovery(console);
+    const stopBrowse = discovery.browse({ onResolved() {}, onRemoved() {}, onError() {} });
+    stopBrowse();
+    addCheckResult(answer, "active");
+
+    expect(await createPermissions(discovery).getStatus("localNetwork")).toBe(answer);
   });
 
   it("detects a later change in the system settings", async () => {

@@ -7,6 +7,7 @@ import { Linking } from "react-native";
 import type { PreferenceStore } from "../platform/keyValueStores";
 import type { PermissionName, Permissions, PermissionStatus } from "../platform/permissions";
 import { createLocalNetworkPermission, type SystemPermission } from "./localNetworkPermission";
+import type { NativeServiceDiscovery } from "./nativeServiceDiscovery";
 
 type PermissionCall = () => Promise<PermissionResponse>;
 
@@ -22,9 +23,12 @@ function createExpoPermission(getResponse: PermissionCall, showPrompt: Permissio
   };
 }
 
-export function createNativePermissions(preferenceStore: PreferenceStore): Permissions {
+export function createNativePermissions(
+  preferenceStore: PreferenceStore,
+  discovery: NativeServiceDiscovery,
+): Permissions {
   const permissions: Record<PermissionName, SystemPermission> = {
-    localNetwork: createLocalNetworkPermission(preferenceStore),
+    localNetwork: createLocalNetworkPermission(preferenceStore, discovery),
     notifications: createExpoPermission(
       Notifications.getPermissionsAsync,
       Notifications.requestPermissionsAsync,

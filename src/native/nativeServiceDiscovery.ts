@@ -6,7 +6,13 @@ import type { ServiceDiscovery } from "../platform/serviceDiscovery";
 /** `_lanyard._tcp`, which NSBonjourServices in app.json must list. */
 export const SERVICE_TYPE = { type: "lanyard", protocol: "tcp" };
 
-export function createNativeServiceDiscovery(logger: Logger): ServiceDiscovery {
+export interface NativeServiceDiscovery extends ServiceDiscovery {
+  /** True after the first `browse`, which makes iOS show its local network prompt. */
+  hasBrowsed(): boolean;
+}
+
+export function createNativeServiceDiscovery(logger: Logger): NativeServiceDiscovery {
+  let hasBrowsed = false;
   const publisher = new Zeroconf();
   // An instance that never scans would store the services of every other instance's scan.
   publisher.removeDeviceListeners();
@@ -16,6 +22,8 @@ export function createNativeServiceDiscovery(logger: Logger): ServiceDiscovery {
   }
 
   return {
+    hasBrowsed: () => hasBrowsed,
+
     publish({ instanceName, port, txt }) {
       const publication = publisher
         .publishService({ ...SERVICE_TYPE, name: instanceName, port, txt })
@@ -31,6 +39,7 @@ export function createNativeServiceDiscovery(logger: Logger): ServiceDiscovery {
     },
 
     browse({ onResolved, onRemoved, onError }) {
+      hasBrowsed = true;
       // Each instance has its own scan id, so late events of an earlier browse are ignored.
       const browser = new Zeroconf();
       browser.on("resolved", ({ name, port, txt, ipv4 }) =>
