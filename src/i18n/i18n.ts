@@ -1,6 +1,10 @@
 import { createInstance } from "i18next";
 
 import { en } from "./en";
+import { ja } from "./ja";
+import { ko } from "./ko";
+import { zhHans } from "./zh-Hans";
+import { zhHant } from "./zh-Hant";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -11,7 +15,14 @@ declare module "i18next" {
 export const i18n = createInstance();
 
 void i18n.init({
-  resources: { en: { translation: en } },
+  // i18next drops the region to find a catalogue: "zh-Hant-HK" reads "zh-Hant".
+  resources: {
+    en: { translation: en },
+    ja: { translation: ja },
+    ko: { translation: ko },
+    "zh-Hans": { translation: zhHans },
+    "zh-Hant": { translation: zhHant },
+  },
   lng: "en",
   fallbackLng: "en",
   initAsync: false,

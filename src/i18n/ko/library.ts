@@ -1,0 +1,52 @@
+import type { Catalogue } from "../catalogue";
+
+export const library: Catalogue["library"] = {
+  edit: "편집",
+  newGroup: "새 그룹",
+  ungrouped: "그룹 없음",
+  empty: {
+    title: "보관함이 비어 있습니다",
+    message: "자주 연결하는 기기를 저장하세요.",
+    action: "주변 기기 찾기",
+  },
+  device: {
+    label: "{{name}}, {{state}}",
+    connected: "연결됨",
+    nearby: "주변에 있음",
+    lastConnected: "마지막 연결: {{day}}",
+    edit: "{{name}} 편집",
+    editTitle: "기기 편집",
+    saveTitle: "기기 저장",
+    nickname: "별명",
+    nicknameHelp: "나에게만 표시됩니다. 비워 두면 기기의 원래 이름을 사용합니다.",
+    nicknameTooLong: "{{maxLength}}자 이내로 입력하세요.",
+    group: "그룹",
+    delete: "보관함에서 삭제",
+    deleteTitle: "{{name}} 기기를 삭제할까요?",
+    deleteMessage: "보관함에서 삭제되며 더 이상 백그라운드 초대를 받지 않습니다. 채팅과 파일은 유지됩니다.",
+  },
+  group: {
+    options: "{{name}} 옵션",
+    empty: "아직 기기가 없습니다. 기기를 편집해 여기로 옮기세요.",
+    name: "그룹 이름",
+    placeholder: "집",
+    create: "그룹 만들기",
+    rename: "이름 변경",
+    renameTitle: "그룹 이름 변경",
+    moveUp: "위로 이동",
+    moveDown: "아래로 이동",
+    delete: "그룹 삭제",
+    deleteTitle: "‘{{name}}’ 그룹을 삭제할까요?",
+    deleteMessage: "그룹의 기기는 보관함의 ‘그룹 없음’에 남습니다.",
+    errors: {
+      empty: "이름을 입력하세요.",
+      tooLong: "{{maxLength}}자 이내로 입력하세요.",
+      duplicate: "같은 이름의 그룹이 이미 있습니다.",
+    },
+  },
+  offer: {
+    title: "이 기기를 저장할까요?",
+    message: "탭 한 번으로 다시 연결하세요.",
+    saved: "{{name}} 기기를 보관함에 저장했습니다",
+  },
+};

@@ -1,0 +1,56 @@
+import type { Catalogue } from "../catalogue";
+
+export const common: Catalogue["common"] = {
+  accept: "接受",
+  actionFailed: "操作失败，请重试。",
+  back: "返回",
+  cancel: "取消",
+  close: "关闭",
+  decline: "拒绝",
+  delete: "删除",
+  dismiss: "忽略",
+  done: "完成",
+  open: "打开",
+  openSystemSettings: "打开系统设置",
+  reconnect: "重新连接",
+  retry: "重试",
+  save: "保存",
+  share: "分享",
+  today: "今天",
+  yesterday: "昨天",
+  displayName: {
+    label: "你的名字",
+    help: "附近的设备会看到这个名字。",
+    empty: "请输入名称。",
+    tooLong: "最多 {{max}} 个字符。",
+  },
+  permissions: {
+    localNetwork: { title: "本地网络", reason: "用于查找并连接同一 Wi-Fi 下的设备。" },
+    notifications: { title: "通知", reason: "有人请求连接或发来内容时提醒你。" },
+    microphone: { title: "麦克风", reason: "仅在你通话或录制语音消息时使用。" },
+    camera: { title: "相机", reason: "用于在聊天中拍摄照片和视频。" },
+  },
+  tabs: {
+    nearby: "附近",
+    connections: "连接",
+    library: "设备库",
+    settings: "设置",
+    withUnread_one: "{{tab}}，{{count}} 条未读消息",
+    withUnread_other: "{{tab}}，{{count}} 条未读消息",
+  },
+  units: {
+    byte: "{{value}} B",
+    kilobyte: "{{value}} KB",
+    megabyte: "{{value}} MB",
+    gigabyte: "{{value}} GB",
+    terabyte: "{{value}} TB",
+  },
+  permissionPrompt: {
+    microphone: {
+      title: "麦克风权限未开启",
+      message: "如需通话和录制语音消息，请在系统设置中允许 Lanyard 使用麦克风。",
+    },
+    camera: { title: "相机权限未开启", message: "如需拍摄照片和视频，请在系统设置中允许 Lanyard 使用相机。" },
+    photos: { title: "无法添加到相册", message: "请在系统设置中允许 Lanyard 向相册添加内容。" },
+  },
+};

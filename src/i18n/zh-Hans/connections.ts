@@ -1,0 +1,46 @@
+import type { Catalogue } from "../catalogue";
+
+export const connections: Catalogue["connections"] = {
+  receivedFiles: "已接收",
+  receivedFilesLabel: "收到的文件",
+  active: "已连接 · {{sessionCount}}/{{max}}",
+  recent: "最近",
+  connected: "已连接",
+  notConnected: "未连接",
+  encrypted: "已加密",
+  disconnect: "断开连接",
+  disconnectDevice: "断开与 {{name}} 的连接",
+  unread_one: "{{count}} 条未读消息",
+  unread_other: "{{count}} 条未读消息",
+  empty: {
+    title: "暂无连接",
+    message: "连接同一 Wi-Fi 下的手机，即可传文件、聊天和通话。",
+    action: "查找附近的设备",
+  },
+  disconnectPrompt: {
+    title: "断开与 {{name}} 的连接？",
+    message: "正在进行的通话或传输会停止。重新连接后可继续传输。",
+  },
+  session: {
+    segments: {
+      chat: "聊天",
+      files: "文件",
+      call: "通话",
+    },
+    segmentWithCount: "{{segment}} · {{unreadCount}}",
+    openPets: "查看 {{name}} 的宠物",
+    more: "更多选项",
+    saveDevice: "保存到设备库",
+    editDevice: "编辑备注名或分组",
+    saved: "{{name}} 已保存到设备库。",
+    showFingerprints: "核对设备指纹",
+    fingerprintsMessage: "两台手机应显示相同的两个设备指纹。",
+    ownFingerprint: "你",
+    block: "屏蔽",
+    blockTitle: "屏蔽 {{name}}？",
+    blockMessage: "此设备将无法连接你，也不会得知原因。你可以在“设置”中取消屏蔽。",
+    blocked: "已屏蔽",
+    unknownTitle: "找不到此设备",
+    unknownMessage: "请先从“附近”连接它。",
+  },
+};

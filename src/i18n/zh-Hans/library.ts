@@ -1,0 +1,52 @@
+import type { Catalogue } from "../catalogue";
+
+export const library: Catalogue["library"] = {
+  edit: "编辑",
+  newGroup: "新建分组",
+  ungrouped: "未分组",
+  empty: {
+    title: "设备库是空的",
+    message: "保存你经常连接的设备。",
+    action: "查找附近的设备",
+  },
+  device: {
+    label: "{{name}}，{{state}}",
+    connected: "已连接",
+    nearby: "在附近",
+    lastConnected: "上次连接：{{day}}",
+    edit: "编辑 {{name}}",
+    editTitle: "编辑设备",
+    saveTitle: "保存设备",
+    nickname: "备注名",
+    nicknameHelp: "仅自己可见。留空则使用设备本身的名称。",
+    nicknameTooLong: "最多 {{maxLength}} 个字符。",
+    group: "分组",
+    delete: "从设备库删除",
+    deleteTitle: "删除 {{name}}？",
+    deleteMessage: "它将从设备库中移除，且无法再向你发送后台邀请。聊天和文件会保留。",
+  },
+  group: {
+    options: "{{name}} 的选项",
+    empty: "暂无设备。编辑设备即可将其移到这里。",
+    name: "分组名称",
+    placeholder: "家",
+    create: "创建分组",
+    rename: "重命名",
+    renameTitle: "重命名分组",
+    moveUp: "上移",
+    moveDown: "下移",
+    delete: "删除分组",
+    deleteTitle: "删除“{{name}}”？",
+    deleteMessage: "其中的设备会保留在设备库的“未分组”中。",
+    errors: {
+      empty: "请输入名称。",
+      tooLong: "最多 {{maxLength}} 个字符。",
+      duplicate: "已有同名的分组。",
+    },
+  },
+  offer: {
+    title: "保存此设备？",
+    message: "下次一键重连。",
+    saved: "{{name}} 已保存到设备库",
+  },
+};

@@ -1,0 +1,56 @@
+import type { Catalogue } from "../catalogue";
+
+export const common: Catalogue["common"] = {
+  accept: "接受",
+  actionFailed: "操作失敗，請再試一次。",
+  back: "返回",
+  cancel: "取消",
+  close: "關閉",
+  decline: "拒絕",
+  delete: "刪除",
+  dismiss: "略過",
+  done: "完成",
+  open: "開啟",
+  openSystemSettings: "開啟系統設定",
+  reconnect: "重新連線",
+  retry: "重試",
+  save: "儲存",
+  share: "分享",
+  today: "今天",
+  yesterday: "昨天",
+  displayName: {
+    label: "你的名稱",
+    help: "附近的裝置會看到這個名稱。",
+    empty: "請輸入名稱。",
+    tooLong: "最多 {{max}} 個字元。",
+  },
+  permissions: {
+    localNetwork: { title: "區域網路", reason: "用來尋找並連上同一個 Wi-Fi 的裝置。" },
+    notifications: { title: "通知", reason: "有人要求連線或傳來內容時通知你。" },
+    microphone: { title: "麥克風", reason: "只在你通話或錄製語音訊息時使用。" },
+    camera: { title: "相機", reason: "用來在聊天中拍照和錄影。" },
+  },
+  tabs: {
+    nearby: "附近",
+    connections: "連線",
+    library: "裝置庫",
+    settings: "設定",
+    withUnread_one: "{{tab}}，{{count}} 則未讀訊息",
+    withUnread_other: "{{tab}}，{{count}} 則未讀訊息",
+  },
+  units: {
+    byte: "{{value}} B",
+    kilobyte: "{{value}} KB",
+    megabyte: "{{value}} MB",
+    gigabyte: "{{value}} GB",
+    terabyte: "{{value}} TB",
+  },
+  permissionPrompt: {
+    microphone: {
+      title: "麥克風權限已關閉",
+      message: "若要通話和錄製語音訊息，請在系統設定中允許 Lanyard 取用麥克風。",
+    },
+    camera: { title: "相機權限已關閉", message: "若要拍照和錄影，請在系統設定中允許 Lanyard 取用相機。" },
+    photos: { title: "無法加入相簿", message: "請在系統設定中允許 Lanyard 將內容加入相簿。" },
+  },
+};

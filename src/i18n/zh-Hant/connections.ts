@@ -1,0 +1,46 @@
+import type { Catalogue } from "../catalogue";
+
+export const connections: Catalogue["connections"] = {
+  receivedFiles: "已接收",
+  receivedFilesLabel: "收到的檔案",
+  active: "已連線 · {{sessionCount}}/{{max}}",
+  recent: "最近",
+  connected: "已連線",
+  notConnected: "未連線",
+  encrypted: "已加密",
+  disconnect: "中斷連線",
+  disconnectDevice: "中斷與 {{name}} 的連線",
+  unread_one: "{{count}} 則未讀訊息",
+  unread_other: "{{count}} 則未讀訊息",
+  empty: {
+    title: "還沒有連線",
+    message: "連上同一個 Wi-Fi 的手機，就能傳檔案、聊天和通話。",
+    action: "尋找附近的裝置",
+  },
+  disconnectPrompt: {
+    title: "要中斷與 {{name}} 的連線嗎？",
+    message: "進行中的通話或傳輸將會停止。重新連線後可繼續傳輸。",
+  },
+  session: {
+    segments: {
+      chat: "聊天",
+      files: "檔案",
+      call: "通話",
+    },
+    segmentWithCount: "{{segment}} · {{unreadCount}}",
+    openPets: "查看 {{name}} 的寵物",
+    more: "更多選項",
+    saveDevice: "儲存到裝置庫",
+    editDevice: "編輯暱稱或群組",
+    saved: "{{name}} 已儲存到裝置庫。",
+    showFingerprints: "核對裝置指紋",
+    fingerprintsMessage: "兩支手機應顯示相同的兩組裝置指紋。",
+    ownFingerprint: "你",
+    block: "封鎖",
+    blockTitle: "要封鎖 {{name}} 嗎？",
+    blockMessage: "這部裝置將無法與你連線，也不會得知原因。你可以在「設定」中解除封鎖。",
+    blocked: "已封鎖",
+    unknownTitle: "找不到這部裝置",
+    unknownMessage: "請先從「附近」與它連線。",
+  },
+};

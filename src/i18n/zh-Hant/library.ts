@@ -1,0 +1,52 @@
+import type { Catalogue } from "../catalogue";
+
+export const library: Catalogue["library"] = {
+  edit: "編輯",
+  newGroup: "新增群組",
+  ungrouped: "未分組",
+  empty: {
+    title: "裝置庫是空的",
+    message: "儲存你經常連線的裝置。",
+    action: "尋找附近的裝置",
+  },
+  device: {
+    label: "{{name}}，{{state}}",
+    connected: "已連線",
+    nearby: "在附近",
+    lastConnected: "上次連線：{{day}}",
+    edit: "編輯 {{name}}",
+    editTitle: "編輯裝置",
+    saveTitle: "儲存裝置",
+    nickname: "暱稱",
+    nicknameHelp: "只有你看得到。留白則使用裝置本身的名稱。",
+    nicknameTooLong: "最多 {{maxLength}} 個字元。",
+    group: "群組",
+    delete: "從裝置庫刪除",
+    deleteTitle: "要刪除 {{name}} 嗎？",
+    deleteMessage: "它會從裝置庫移除，且無法再傳送背景邀請給你。聊天和檔案會保留。",
+  },
+  group: {
+    options: "{{name}} 的選項",
+    empty: "還沒有裝置。編輯裝置即可將它移到這裡。",
+    name: "群組名稱",
+    placeholder: "家",
+    create: "建立群組",
+    rename: "重新命名",
+    renameTitle: "重新命名群組",
+    moveUp: "上移",
+    moveDown: "下移",
+    delete: "刪除群組",
+    deleteTitle: "要刪除「{{name}}」嗎？",
+    deleteMessage: "其中的裝置會留在裝置庫的「未分組」中。",
+    errors: {
+      empty: "請輸入名稱。",
+      tooLong: "最多 {{maxLength}} 個字元。",
+      duplicate: "已經有同名的群組。",
+    },
+  },
+  offer: {
+    title: "要儲存這部裝置嗎？",
+    message: "下次點一下就能連線。",
+    saved: "{{name}} 已儲存到裝置庫",
+  },
+};
