@@ -51,6 +51,14 @@ export class AttachmentFiles {
     this.platform.fileSystem.delete(this.getCiphertextUri(messageKey));
   }
 
+  /** A kill between storing or deleting a ciphertext and its record leaves the file behind. */
+  deleteUnreferencedCiphertext(isReferenced: (messageKey: string) => boolean): void {
+    const { fileSystem } = this.platform;
+    for (const { name, uri } of fileSystem.listDirectory(this.ciphertextDirectory)) {
+      if (!isReferenced(name)) fileSystem.delete(uri);
+    }
+  }
+
   /** Returns an unused path in the cache directory. */
   createCacheUri(): FileUri {
     const { fileSystem } = this.platform;

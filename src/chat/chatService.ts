@@ -31,6 +31,7 @@ export function createChatService(context: ServiceContext, attachments: Attachme
   const receivedMessages = createEmitter<Message>();
   const peerIdsByConversation = new Map<Conversation, string>();
 
+  files.deleteUnreferencedCiphertext((key) => repository.hasMessage(key) || draftStore.isStaged(key));
   for (const peerId of peers.all.get().keys()) {
     history.failInFlightMessages(peerId);
     history.loadSummary(peerId);

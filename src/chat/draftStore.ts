@@ -10,7 +10,7 @@ import type { Storage } from "../storage/openStorage";
 import { createRecordTable, type RecordTable } from "../storage/recordTable";
 import { createAttachmentKey, type AttachmentFiles } from "./attachmentFiles";
 import type { Draft, RefusedMedia } from "./chatTypes";
-import { buildMessageKey } from "./message";
+import { buildMessageKey, parseMessageKey } from "./message";
 import { setMapEntry } from "./setMapEntry";
 
 export const EMPTY_DRAFT: Draft = { text: "", attachments: [] };
@@ -38,6 +38,11 @@ export class DraftStore {
 
   getDraft(peerId: string): Draft {
     return this.drafts.get().get(peerId) ?? EMPTY_DRAFT;
+  }
+
+  isStaged(messageKey: string): boolean {
+    const { peerId, id } = parseMessageKey(messageKey);
+    return this.getDraft(peerId).attachments.some((attachment) => attachment.id === id);
   }
 
   saveText(peerId: string, text: string): void {

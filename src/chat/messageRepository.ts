@@ -120,6 +120,10 @@ export class MessageRepository {
     this.unsavedStatuses.delete(key);
   }
 
+  hasMessage(key: string): boolean {
+    return this.queryNumber("SELECT COUNT(*) AS value FROM messages WHERE id = ?", [key]) > 0;
+  }
+
   wasDeleted(key: string): boolean {
     return this.queryNumber("SELECT COUNT(*) AS value FROM deleted_messages WHERE id = ?", [key]) > 0;
   }
