@@ -1,33 +1,11 @@
 import { i18n } from "./i18n";
+import { getDateFormat, getFullDateFormat, getNumberFormat, getTimeFormat } from "./intlFormats";
 
 const BYTE_UNITS = ["byte", "kilobyte", "megabyte", "gigabyte", "terabyte"] as const;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** Creating an Intl formatter is slow on Hermes, so each is created once for each language. */
-function cacheByLanguage<Formatter>(createFormatter: (language: string) => Formatter): () => Formatter {
-  const formatters = new Map<string, Formatter>();
-  return () => {
-    const formatter = formatters.get(i18n.language) ?? createFormatter(i18n.language);
-    formatters.set(i18n.language, formatter);
-    return formatter;
-  };
-}
-
-const getNumberFormat = cacheByLanguage(
-  (language) => new Intl.NumberFormat(language, { maximumFractionDigits: 1 }),
-);
-const getTimeFormat = cacheByLanguage(
-  (language) => new Intl.DateTimeFormat(language, { hour: "numeric", minute: "2-digit" }),
-);
-const getDateFormat = cacheByLanguage(
-  (language) => new Intl.DateTimeFormat(language, { month: "short", day: "numeric" }),
-);
-const getFullDateFormat = cacheByLanguage(
-  (language) => new Intl.DateTimeFormat(language, { year: "numeric", month: "short", day: "numeric" }),
-);
-
 export function formatNumber(value: number): string {
-  return getNumberFormat().format(value);
+  return getNumberFormat(i18n.language).format(value);
 }
 
 /** Uses decimal units, as both phone systems do. */
@@ -52,7 +30,7 @@ export function formatDuration(totalSeconds: number): string {
 }
 
 export function formatTime(timestamp: number): string {
-  return getTimeFormat().format(timestamp);
+  return getTimeFormat(i18n.language).format(timestamp);
 }
 
 /** Counts local midnights between the two times. */
@@ -66,7 +44,7 @@ export function formatDay(timestamp: number, now: number): string {
   if (dayCount === 0) return i18n.t("common.today");
   if (dayCount === 1) return i18n.t("common.yesterday");
   const isSameYear = new Date(timestamp).getFullYear() === new Date(now).getFullYear();
-  return (isSameYear ? getDateFormat() : getFullDateFormat()).format(timestamp);
+  return (isSameYear ? getDateFormat : getFullDateFormat)(i18n.language).format(timestamp);
 }
 
 /** Returns the time for today, and otherwise the day. */

@@ -26,3 +26,7 @@ test.each([
 test("the first supported preference wins", () => {
   expect(resolveLocale(["fr-FR", "ko-KR", "en-US"].map(parseLocale))).toBe("ko-KR");
 });
+
+test("zh-TW stays Traditional when the region setting is another country", () => {
+  expect(resolveLocale([{ ...parseLocale("zh-TW"), regionCode: "CN" }])).toBe("zh-Hant-CN");
+});

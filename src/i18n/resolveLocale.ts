@@ -2,15 +2,13 @@ import type { DeviceLocale } from "../platform/system";
 
 export type Language = "en" | "ja" | "ko" | "zh-Hans" | "zh-Hant";
 
-const TRADITIONAL_CHINESE_REGIONS = ["TW", "HK", "MO"];
+const TRADITIONAL_CHINESE_TAG = /^zh-(TW|HK|MO)\b/;
 
-function getLanguage({ languageCode, scriptCode, regionCode }: DeviceLocale): Language | null {
+function getLanguage({ languageTag, languageCode, scriptCode }: DeviceLocale): Language | null {
   if (languageCode === "en" || languageCode === "ja" || languageCode === "ko") return languageCode;
   if (languageCode !== "zh") return null;
-  // Android can report no script.
-  const isTraditional = scriptCode
-    ? scriptCode === "Hant"
-    : TRADITIONAL_CHINESE_REGIONS.includes(regionCode ?? "");
+  // Android can report no script, and on MIUI `regionCode` is a setting apart from the language.
+  const isTraditional = scriptCode ? scriptCode === "Hant" : TRADITIONAL_CHINESE_TAG.test(languageTag);
   return isTraditional ? "zh-Hant" : "zh-Hans";
 }
 
