@@ -1,6 +1,7 @@
 import { createInstance } from "i18next";
 
 import { en } from "./en";
+import { getNumberFormat } from "./intlFormats";
 import { ja } from "./ja";
 import { ko } from "./ko";
 import { zhHans } from "./zh-Hans";
@@ -29,3 +30,6 @@ void i18n.init({
   // Text is never parsed as markup.
   interpolation: { escapeValue: false },
 });
+
+// The built-in format creates an Intl.NumberFormat for each combination of a text's other values.
+i18n.services.formatter?.add("number", (value: number) => getNumberFormat(i18n.language).format(value));

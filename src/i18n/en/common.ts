@@ -36,8 +36,8 @@ export const common = {
     connections: "Connections",
     library: "Library",
     settings: "Settings",
-    withUnread_one: "{{tab}}, {{count}} unread message",
-    withUnread_other: "{{tab}}, {{count}} unread messages",
+    withUnread_one: "{{tab}}, {{count, number}} unread message",
+    withUnread_other: "{{tab}}, {{count, number}} unread messages",
   },
   units: {
     byte: "{{value}} B",

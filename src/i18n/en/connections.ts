@@ -8,8 +8,8 @@ export const connections = {
   encrypted: "Encrypted",
   disconnect: "Disconnect",
   disconnectDevice: "Disconnect {{name}}",
-  unread_one: "{{count}} unread message",
-  unread_other: "{{count}} unread messages",
+  unread_one: "{{count, number}} unread message",
+  unread_other: "{{count, number}} unread messages",
   empty: {
     title: "No connections yet",
     message: "Connect to a phone on your Wi-Fi to send files, chat and call.",

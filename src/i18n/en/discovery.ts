@@ -2,8 +2,8 @@ export const discovery = {
   connect: "Connect",
   connectByIp: "Connect by IP",
   showMyCode: "Show my code",
-  deviceCount_one: "{{count}} device",
-  deviceCount_other: "{{count}} devices",
+  deviceCount_one: "{{count, number}} device",
+  deviceCount_other: "{{count, number}} devices",
   ownDevice: {
     visible: "Visible",
     hidden: "Hidden",

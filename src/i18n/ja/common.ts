@@ -35,8 +35,8 @@ export const common: Catalogue["common"] = {
     connections: "接続",
     library: "ライブラリ",
     settings: "設定",
-    withUnread_one: "{{tab}}、未読メッセージ{{count}}件",
-    withUnread_other: "{{tab}}、未読メッセージ{{count}}件",
+    withUnread_one: "{{tab}}、未読メッセージ{{count, number}}件",
+    withUnread_other: "{{tab}}、未読メッセージ{{count, number}}件",
   },
   units: {
     byte: "{{value}} B",

@@ -10,8 +10,8 @@ export const connections: Catalogue["connections"] = {
   encrypted: "暗号化済み",
   disconnect: "切断",
   disconnectDevice: "{{name}}を切断",
-  unread_one: "未読メッセージ{{count}}件",
-  unread_other: "未読メッセージ{{count}}件",
+  unread_one: "未読メッセージ{{count, number}}件",
+  unread_other: "未読メッセージ{{count, number}}件",
   empty: {
     title: "接続はまだありません",
     message: "同じWi-Fiのデバイスに接続すると、ファイル送信、チャット、通話ができます。",

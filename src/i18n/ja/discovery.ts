@@ -4,8 +4,8 @@ export const discovery: Catalogue["discovery"] = {
   connect: "接続",
   connectByIp: "IPで接続",
   showMyCode: "マイコードを表示",
-  deviceCount_one: "{{count}}台のデバイス",
-  deviceCount_other: "{{count}}台のデバイス",
+  deviceCount_one: "{{count, number}}台のデバイス",
+  deviceCount_other: "{{count, number}}台のデバイス",
   ownDevice: {
     visible: "公開中",
     hidden: "非公開",

@@ -35,8 +35,8 @@ export const common: Catalogue["common"] = {
     connections: "연결",
     library: "보관함",
     settings: "설정",
-    withUnread_one: "{{tab}}, 읽지 않은 메시지 {{count}}개",
-    withUnread_other: "{{tab}}, 읽지 않은 메시지 {{count}}개",
+    withUnread_one: "{{tab}}, 읽지 않은 메시지 {{count, number}}개",
+    withUnread_other: "{{tab}}, 읽지 않은 메시지 {{count, number}}개",
   },
   units: {
     byte: "{{value}} B",

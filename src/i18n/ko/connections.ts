@@ -10,8 +10,8 @@ export const connections: Catalogue["connections"] = {
   encrypted: "암호화됨",
   disconnect: "연결 해제",
   disconnectDevice: "{{name}} 연결 해제",
-  unread_one: "읽지 않은 메시지 {{count}}개",
-  unread_other: "읽지 않은 메시지 {{count}}개",
+  unread_one: "읽지 않은 메시지 {{count, number}}개",
+  unread_other: "읽지 않은 메시지 {{count, number}}개",
   empty: {
     title: "아직 연결이 없습니다",
     message: "같은 Wi-Fi의 기기에 연결해 파일을 보내고 채팅과 통화를 해 보세요.",

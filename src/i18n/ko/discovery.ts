@@ -4,8 +4,8 @@ export const discovery: Catalogue["discovery"] = {
   connect: "연결",
   connectByIp: "IP로 연결",
   showMyCode: "내 코드 보기",
-  deviceCount_one: "기기 {{count}}대",
-  deviceCount_other: "기기 {{count}}대",
+  deviceCount_one: "기기 {{count, number}}대",
+  deviceCount_other: "기기 {{count, number}}대",
   ownDevice: {
     visible: "공개",
     hidden: "숨김",

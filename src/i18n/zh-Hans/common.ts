@@ -35,8 +35,8 @@ export const common: Catalogue["common"] = {
     connections: "连接",
     library: "设备库",
     settings: "设置",
-    withUnread_one: "{{tab}}，{{count}} 条未读消息",
-    withUnread_other: "{{tab}}，{{count}} 条未读消息",
+    withUnread_one: "{{tab}}，{{count, number}} 条未读消息",
+    withUnread_other: "{{tab}}，{{count, number}} 条未读消息",
   },
   units: {
     byte: "{{value}} B",

@@ -10,8 +10,8 @@ export const connections: Catalogue["connections"] = {
   encrypted: "已加密",
   disconnect: "断开连接",
   disconnectDevice: "断开与 {{name}} 的连接",
-  unread_one: "{{count}} 条未读消息",
-  unread_other: "{{count}} 条未读消息",
+  unread_one: "{{count, number}} 条未读消息",
+  unread_other: "{{count, number}} 条未读消息",
   empty: {
     title: "暂无连接",
     message: "连接同一 Wi-Fi 下的手机，即可传文件、聊天和通话。",

@@ -4,8 +4,8 @@ export const discovery: Catalogue["discovery"] = {
   connect: "连接",
   connectByIp: "通过 IP 连接",
   showMyCode: "显示我的二维码",
-  deviceCount_one: "{{count}} 台设备",
-  deviceCount_other: "{{count}} 台设备",
+  deviceCount_one: "{{count, number}} 台设备",
+  deviceCount_other: "{{count, number}} 台设备",
   ownDevice: {
     visible: "可被发现",
     hidden: "已隐藏",

@@ -35,8 +35,8 @@ export const common: Catalogue["common"] = {
     connections: "連線",
     library: "裝置庫",
     settings: "設定",
-    withUnread_one: "{{tab}}，{{count}} 則未讀訊息",
-    withUnread_other: "{{tab}}，{{count}} 則未讀訊息",
+    withUnread_one: "{{tab}}，{{count, number}} 則未讀訊息",
+    withUnread_other: "{{tab}}，{{count, number}} 則未讀訊息",
   },
   units: {
     byte: "{{value}} B",

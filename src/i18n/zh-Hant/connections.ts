@@ -10,8 +10,8 @@ export const connections: Catalogue["connections"] = {
   encrypted: "已加密",
   disconnect: "中斷連線",
   disconnectDevice: "中斷與 {{name}} 的連線",
-  unread_one: "{{count}} 則未讀訊息",
-  unread_other: "{{count}} 則未讀訊息",
+  unread_one: "{{count, number}} 則未讀訊息",
+  unread_other: "{{count, number}} 則未讀訊息",
   empty: {
     title: "還沒有連線",
     message: "連上同一個 Wi-Fi 的手機，就能傳檔案、聊天和通話。",

@@ -4,8 +4,8 @@ export const discovery: Catalogue["discovery"] = {
   connect: "連線",
   connectByIp: "透過 IP 連線",
   showMyCode: "顯示我的 QR 碼",
-  deviceCount_one: "{{count}} 部裝置",
-  deviceCount_other: "{{count}} 部裝置",
+  deviceCount_one: "{{count, number}} 部裝置",
+  deviceCount_other: "{{count, number}} 部裝置",
   ownDevice: {
     visible: "可被找到",
     hidden: "已隱藏",
