@@ -10,6 +10,8 @@ import { createOutputDirectory, PROJECT_DIRECTORY, runTool } from "./project";
 const directory = createOutputDirectory();
 
 const readOutput = (filePath: string) => readFileSync(path.join(directory, filePath), "utf8");
+const readPlist = (filePath: string) => plist.parse(readOutput(`ios/${filePath}`));
+const readInfoPlist = () => readPlist("Lanyard/Info.plist");
 
 function readManifest(moduleDirectory: string) {
   const manifestPath = path.join(directory, moduleDirectory, "src/main/AndroidManifest.xml");
@@ -161,9 +163,6 @@ describe("the Android project", () => {
 });
 
 describe("the iOS project", () => {
-  const readPlist = (filePath: string) => plist.parse(readOutput(`ios/${filePath}`));
-  const readInfoPlist = () => readPlist("Lanyard/Info.plist");
-
   it("declares the Bonjour service", () => {
     expect(readInfoPlist().NSBonjourServices).toContain("_lanyard._tcp");
   });
@@ -213,5 +212,19 @@ describe("the iOS project", () => {
 
   it("supports iPhone and iPad", () => {
     expect(readOutput("ios/Lanyard.xcodeproj/project.pbxproj")).toContain('TARGETED_DEVICE_FAMILY = "1,2"');
+  });
+});
+
+describe.each(["en", "ja", "ko", "zh-Hans", "zh-Hant"])("the language %s", (language) => {
+  it("has every iOS permission text", () => {
+    const strings = readOutput(`ios/Lanyard/Supporting/${language}.lproj/InfoPlist.strings`);
+    const expectedKeys = Object.keys(readInfoPlist()).filter((key) => key.endsWith("UsageDescription"));
+
+    expect(strings.match(/\w+UsageDescription/g)?.sort()).toEqual(expectedKeys.sort());
+  });
+
+  it("is offered in each system's app language setting", () => {
+    expect(readInfoPlist().CFBundleLocalizations).toContain(language);
+    expect(readOutput("android/app/src/main/res/xml/locales_config.xml")).toContain(`"${language}"`);
   });
 });
