@@ -1,5 +1,8 @@
 import { Appearance, TextInput } from "react-native";
 
+import { i18n } from "../../src/i18n/i18n";
+import { installFontScale } from "./fontScale";
+
 /** Supplies the phone behaviour that react-native-web lacks. */
 export function installBrowserShims(): void {
   // BottomSheetTextInput calls this on blur.
@@ -17,6 +20,12 @@ export function installBrowserShims(): void {
     },
     true,
   );
+
+  installFontScale();
+  // A phone reads a font's weight from its file, whereas a browser would embolden a bold file again.
+  document.documentElement.style.fontSynthesis = "none";
+  // The language selects the system font's Japanese, Korean or Chinese glyph forms.
+  i18n.on("languageChanged", (language) => (document.documentElement.lang = language));
 
   // A browser has no system sheets to restyle.
   Object.assign(Appearance, { setColorScheme() {} });

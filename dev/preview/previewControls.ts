@@ -2,10 +2,12 @@ import { router } from "expo-router";
 
 import { i18n } from "../../src/i18n/i18n";
 import type { Startup } from "../../src/shell/startup";
+import { auditScreen } from "./audit/auditScreen";
 import type { PreviewPlatform } from "./createPreviewPlatform";
 import { chatDemo } from "./demo/chat";
 import * as samples from "./demo/sampleFiles";
 import { connectDevices, createDemoDevice, dialDevice, type DemoDevice } from "./demoDevice";
+import { setFontScale } from "./fontScale";
 
 /** Exposed as `window.preview`, for the browser's console and the browser tests. */
 export interface PreviewControls {
@@ -21,6 +23,8 @@ export interface PreviewControls {
   chatDemo: typeof chatDemo;
   router: typeof router;
   i18n: typeof i18n;
+  setFontScale: typeof setFontScale;
+  auditScreen: typeof auditScreen;
 }
 
 declare global {
@@ -44,5 +48,7 @@ export function createPreviewControls(platform: PreviewPlatform, startup: Startu
     chatDemo,
     router,
     i18n,
+    setFontScale,
+    auditScreen,
   };
 }

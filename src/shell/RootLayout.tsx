@@ -1,6 +1,6 @@
-import { PortalProvider } from "@gorhom/portal";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { BackgroundHost } from "../background/ui/BackgroundHost";
 import { CallOverlay } from "../calls/ui/CallOverlay";
@@ -9,23 +9,30 @@ import { ShareHost } from "../sharing/ui/ShareHost";
 import { PickWhileWaitingAction } from "../transfers/ui/PickWhileWaitingAction";
 import { SaveProgressSheet } from "../transfers/ui/SaveProgressSheet";
 import { TransferOfferHost } from "../transfers/ui/TransferOfferHost";
+import { ModalHost } from "../ui/ModalHost";
 import { ToastHost } from "../ui/ToastHost";
 import { useTheme } from "../ui/useTheme";
 
 export function RootLayout(): ReactNode {
   const { colors } = useTheme();
+  const animation = useReducedMotion() ? "fade" : "default";
   return (
-    <>
-      <PortalProvider>
-        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+    <ToastHost>
+      <ModalHost>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            animation,
+            contentStyle: { backgroundColor: colors.background },
+          }}
+        />
         <BackgroundHost />
         <CallOverlay />
         <ShareHost />
         <SaveProgressSheet />
         <TransferOfferHost />
         <ConnectionSheets renderWaitingAction={(attempt) => <PickWhileWaitingAction attempt={attempt} />} />
-      </PortalProvider>
-      <ToastHost />
-    </>
+      </ModalHost>
+    </ToastHost>
   );
 }

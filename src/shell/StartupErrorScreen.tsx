@@ -1,4 +1,3 @@
-import { PortalProvider } from "@gorhom/portal";
 import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,6 +7,7 @@ import { Button } from "../ui/Button";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { FullPage } from "../ui/FullPage";
 import { IconDisc } from "../ui/IconDisc";
+import { ModalHost } from "../ui/ModalHost";
 import { Text } from "../ui/Text";
 import type { Startup } from "./startup";
 
@@ -31,7 +31,7 @@ export function StartupErrorScreen({
   }
 
   return (
-    <PortalProvider>
+    <ModalHost>
       <FullPage
         illustration={<IconDisc icon={LockKeyIcon} tone="warning" diameter={96} />}
         title={t(`settings.startup.${failure}.title`)}
@@ -68,6 +68,6 @@ export function StartupErrorScreen({
         onConfirm={() => void runRetry(startup.eraseAndRetry)}
         onClose={() => setIsConfirmingErase(false)}
       />
-    </PortalProvider>
+    </ModalHost>
   );
 }

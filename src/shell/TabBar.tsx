@@ -51,7 +51,7 @@ export function TabBar({ selectedRoute, onSelect }: TabBarProps): ReactNode {
   }));
 
   return (
-    <View role="tablist" style={[styles.bar, { width: barWidth, bottom: bottomOffset }]}>
+    <View role="tablist" testID="tab-bar" style={[styles.bar, { width: barWidth, bottom: bottomOffset }]}>
       <BarBackground />
       <Animated.View style={[styles.capsule, capsuleStyle]} />
       {TABS.map(({ route, name, icon: TabIcon }) => {

@@ -1,10 +1,13 @@
 import type { Icon } from "phosphor-react-native";
 import type { ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { Text } from "./Text";
 import { RADII, SPACING, type Tone } from "./theme";
 import { useTheme } from "./useTheme";
+
+/** At a font scale of 1. */
+const MIN_CONTENT_WIDTH = 180;
 
 export interface BannerProps {
   tone: Tone;
@@ -18,9 +21,10 @@ export interface BannerProps {
 
 export function Banner({ tone, icon: BannerIcon, title, message, actions, style }: BannerProps): ReactNode {
   const { fill, border, text } = useTheme().tones[tone];
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.banner, { backgroundColor: fill, borderColor: border }, style]}>
-      <View accessible role="status" style={styles.content}>
+      <View accessible role="status" style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
         <BannerIcon size={20} weight="fill" color={text} />
         <View style={styles.text}>
           <Text variant="secondaryStrong" color={tone}>
@@ -49,7 +53,6 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 180,
     flexDirection: "row",
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
@@ -60,6 +63,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     flexShrink: 1,
     alignItems: "center",
+    justifyContent: "flex-end",
     columnGap: SPACING.xs,
   },
 });

@@ -73,7 +73,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET },
+  touchTarget: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, maxWidth: "100%" },
   pill: {
     flexDirection: "row",
     alignItems: "center",

@@ -33,6 +33,7 @@ export function ListRow({
     <View style={styles.row}>
       <Pressable
         role={isPressable ? "button" : undefined}
+        tabIndex={isPressable ? 0 : -1}
         {...pressableProps}
         style={({ pressed }) => [
           styles.content,

@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text } from "./Text";
 import { DURATIONS_MS, MAX_CONTENT_WIDTH, RADII, SPACING } from "./theme";
-import { useBackButton } from "./useBackButton";
+import { useModal } from "./useModal";
 import { createThemedStyles } from "./useTheme";
 
 const ANIMATION = { duration: DURATIONS_MS.sheet, easing: Easing.out(Easing.cubic) };
@@ -64,7 +64,7 @@ function SheetPanel({ isOpen, onClose, title, isDismissible = true, children }: 
   const [content, setContent] = useState({ title, children });
   if (isOpen && (content.title !== title || content.children !== children)) setContent({ title, children });
 
-  useBackButton(isOpen, onClose);
+  const isTopmost = useModal(isOpen, onClose);
   useEffect(() => {
     if (isOpen) return;
     Keyboard.dismiss();
@@ -91,9 +91,10 @@ function SheetPanel({ isOpen, onClose, title, isDismissible = true, children }: 
   return (
     <View
       role="dialog"
-      aria-modal
+      aria-modal={isOpen && isTopmost}
       aria-label={content.title}
-      aria-hidden={!isOpen}
+      aria-hidden={!isOpen || !isTopmost}
+      onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.inert]}
     >
       <BottomSheet

@@ -83,20 +83,28 @@ export const FONTS = {
   mono: "AtkinsonHyperlegibleMono_500Medium",
 } as const;
 
+/** Japanese, Korean and Chinese glyphs come from a system font, which `fontWeight` selects and the family does not. */
+export const FONT_STYLES = {
+  regular: { fontFamily: FONTS.regular, fontWeight: "400" },
+  semiBold: { fontFamily: FONTS.semiBold, fontWeight: "600" },
+  bold: { fontFamily: FONTS.bold, fontWeight: "700" },
+  mono: { fontFamily: FONTS.mono, fontWeight: "500" },
+} as const;
+
 export const TEXT_VARIANTS = {
-  tabTitle: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34 },
-  headline: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 30 },
-  pageTitle: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24 },
-  sheetTitle: { fontFamily: FONTS.semiBold, fontSize: 18, lineHeight: 24 },
-  title: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22 },
-  row: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },
-  body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
-  secondary: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
-  secondaryStrong: { fontFamily: FONTS.semiBold, fontSize: 14, lineHeight: 20 },
-  label: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
-  caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
-  chip: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
-  badge: { fontFamily: FONTS.bold, fontSize: 11, lineHeight: 14 },
-  mono: { fontFamily: FONTS.mono, fontSize: 16, lineHeight: 24 },
-  monoSmall: { fontFamily: FONTS.mono, fontSize: 13, lineHeight: 20 },
+  tabTitle: { ...FONT_STYLES.bold, fontSize: 28, lineHeight: 34 },
+  headline: { ...FONT_STYLES.bold, fontSize: 24, lineHeight: 30 },
+  pageTitle: { ...FONT_STYLES.bold, fontSize: 18, lineHeight: 24 },
+  sheetTitle: { ...FONT_STYLES.semiBold, fontSize: 18, lineHeight: 24 },
+  title: { ...FONT_STYLES.semiBold, fontSize: 17, lineHeight: 22 },
+  row: { ...FONT_STYLES.semiBold, fontSize: 16, lineHeight: 22 },
+  body: { ...FONT_STYLES.regular, fontSize: 16, lineHeight: 22 },
+  secondary: { ...FONT_STYLES.regular, fontSize: 14, lineHeight: 20 },
+  secondaryStrong: { ...FONT_STYLES.semiBold, fontSize: 14, lineHeight: 20 },
+  label: { ...FONT_STYLES.semiBold, fontSize: 13, lineHeight: 18 },
+  caption: { ...FONT_STYLES.regular, fontSize: 12, lineHeight: 16 },
+  chip: { ...FONT_STYLES.semiBold, fontSize: 12, lineHeight: 16 },
+  badge: { ...FONT_STYLES.bold, fontSize: 11, lineHeight: 14 },
+  mono: { ...FONT_STYLES.mono, fontSize: 16, lineHeight: 24 },
+  monoSmall: { ...FONT_STYLES.mono, fontSize: 13, lineHeight: 20 },
 } as const;

@@ -43,6 +43,8 @@ export async function launchBrowser() {
     locale: "en-US",
   });
   context.setDefaultTimeout(45_000);
+  // With PREVIEW_URL, saving a source file would otherwise reload a tab during its test.
+  await context.routeWebSocket(/\/hot$/, () => {});
   const uncaughtErrors: Error[] = [];
   context.on("weberror", (webError) => uncaughtErrors.push(webError.error()));
   onTestFinished(async () => {

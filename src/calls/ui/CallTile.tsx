@@ -70,7 +70,12 @@ export function CallTile({ call, peer }: { call: Call; peer: Peer }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, overflow: "hidden", borderRadius: RADII.sheet },
+  tile: {
+    flex: 1,
+    overflow: "hidden",
+    borderRadius: RADII.sheet,
+    backgroundColor: THEMES.dark.colors.surface,
+  },
   portrait: { flex: 1, alignItems: "center", justifyContent: "center" },
   caption: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
   mutedChip: { position: "absolute", top: SPACING.lg, right: SPACING.lg },

@@ -19,7 +19,7 @@ export function MinimisedCallButton({ call, peer }: { call: Call; peer: Peer }):
   const styles = useStyles();
   const { success } = useTheme().tones;
   const { width } = useWindowDimensions();
-  const bottom = useTabBarLayout().reservedHeight;
+  const bottom = useTabBarLayout().floatingOffset;
   const right = TAB_BAR_MARGIN + Math.max(0, (width - MAX_CONTENT_WIDTH) / 2);
   const BadgeIcon = call.isMuted ? MicrophoneSlashIcon : PhoneIcon;
   return (
