@@ -63,6 +63,7 @@ export function Button({
         <Text
           variant={isLarge ? "row" : "secondaryStrong"}
           isCentered
+          maxFontSizeMultiplier={size === "small" ? 1.5 : 2}
           style={[styles.label, { color: content }]}
         >
           {label}

@@ -26,7 +26,7 @@ export function FingerprintBlock({ label, fingerprint, tone = "neutral" }: Finge
       <Text variant="chip" color={tone === "neutral" ? "muted" : tone} isCentered>
         {label}
       </Text>
-      <Text variant="mono" maxFontSizeMultiplier={1.3} isCentered>
+      <Text variant="mono" isCentered>
         {`${groups.slice(0, 4).join(" ")}\n${groups.slice(4).join(" ")}`}
       </Text>
     </View>

@@ -3,6 +3,7 @@ import { Pressable, View, type PressableProps } from "react-native";
 
 import { Text } from "./Text";
 import { SPACING } from "./theme";
+import { useIsTextLarge } from "./useIsTextLarge";
 import { createThemedStyles } from "./useTheme";
 
 export interface ListRowProps extends Pick<
@@ -13,7 +14,7 @@ export interface ListRowProps extends Pick<
   title: string;
   /** A string becomes the muted second line. */
   subtitle?: ReactNode;
-  /** A time, chip or count inside the pressable area. */
+  /** A time, chip or count inside the pressable area. With large text it moves below the subtitle. */
   trailing?: ReactNode;
   /** A separate control beside the pressable area. */
   action?: ReactNode;
@@ -28,6 +29,7 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const isPressable = pressableProps.onPress !== undefined;
   return (
     <View style={styles.row}>
@@ -43,7 +45,7 @@ export function ListRow({
       >
         {leading}
         <View style={styles.text}>
-          <Text variant="row" numberOfLines={1}>
+          <Text variant="row" numberOfLines={isTextLarge ? 2 : 1}>
             {title}
           </Text>
           {typeof subtitle === "string" ? (
@@ -53,8 +55,9 @@ export function ListRow({
           ) : (
             subtitle
           )}
+          {isTextLarge && trailing && <View style={styles.trailingBelow}>{trailing}</View>}
         </View>
-        {trailing}
+        {!isTextLarge && trailing}
       </Pressable>
       {action && <View style={styles.action}>{action}</View>}
     </View>
@@ -75,5 +78,6 @@ const useStyles = createThemedStyles(({ tones }) => ({
   besideAction: { paddingRight: SPACING.sm },
   pressed: { backgroundColor: tones.neutral.fill },
   text: { flex: 1 },
+  trailingBelow: { alignItems: "flex-start" },
   action: { paddingRight: SPACING.md },
 }));

@@ -7,7 +7,14 @@ import { MIN_TOUCH_TARGET, SPACING } from "./theme";
 export function SectionLabel({ label, trailing }: { label: string; trailing?: ReactNode }): ReactNode {
   return (
     <View style={styles.section}>
-      <Text variant="label" color="muted" role="heading" numberOfLines={1} style={styles.label}>
+      <Text
+        variant="label"
+        color="muted"
+        role="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailing}

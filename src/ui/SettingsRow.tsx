@@ -7,6 +7,7 @@ import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 
 import { Text } from "./Text";
 import { RADII, SPACING } from "./theme";
+import { useIsTextLarge } from "./useIsTextLarge";
 import { createThemedStyles, useTheme } from "./useTheme";
 
 export interface SettingsRowProps {
@@ -15,7 +16,7 @@ export interface SettingsRowProps {
   hint?: string;
   /** For an address or a fingerprint. */
   isHintMono?: boolean;
-  /** The current value, muted, on the right. */
+  /** The current value, muted, on the right. It moves below the label when both do not fit. */
   value?: string;
   trailing?: ReactNode;
   isDestructive?: boolean;
@@ -47,24 +48,29 @@ export function SettingsRow(props: SettingsRowProps): ReactNode {
   } = props;
   const styles = useStyles();
   const { colors, tones } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const role = getRole(props);
   const hasCaret = props.hasCaret ?? (onPress !== undefined && role === "button" && !isDestructive);
   const content = (
     <>
-      <RowIcon size={22} color={isDestructive ? tones.danger.text : colors.muted} />
+      {!isTextLarge && <RowIcon size={22} color={isDestructive ? tones.danger.text : colors.muted} />}
       <View style={styles.text}>
-        <Text color={isDestructive ? "danger" : "neutral"}>{label}</Text>
+        <View style={styles.labelLine}>
+          <Text color={isDestructive ? "danger" : "neutral"} style={styles.label}>
+            {label}
+          </Text>
+          {value !== undefined && (
+            <Text variant="secondary" color="muted" style={styles.label}>
+              {value}
+            </Text>
+          )}
+        </View>
         {hint !== undefined && (
           <Text variant={isHintMono ? "monoSmall" : "secondary"} color="muted">
             {hint}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text variant="secondary" color="muted" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing}
       {isOn !== undefined && <SwitchIndicator isOn={isOn} />}
       {isSelected && <CheckIcon size={18} weight="bold" color={tones.accent.text} />}
@@ -107,7 +113,14 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   },
   pressed: { backgroundColor: colors.pressed },
   text: { flex: 1 },
-  value: { maxWidth: "45%", textAlign: "right" },
+  labelLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.md,
+  },
+  label: { maxWidth: "100%" },
   switchTrack: {
     width: 48,
     height: 28,

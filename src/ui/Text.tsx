@@ -4,6 +4,10 @@ import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } fro
 import { TEXT_VARIANTS, type Tone } from "./theme";
 import { useTheme } from "./useTheme";
 
+const MAX_FONT_SCALE = 2;
+/** An address or a fingerprint row has to fit on one line of a small phone. */
+const MAX_MONO_FONT_SCALE = 1.3;
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_VARIANTS;
   color?: Tone | "muted";
@@ -23,7 +27,7 @@ export function Text({
   const { colors, tones } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={variant.startsWith("mono") ? MAX_MONO_FONT_SCALE : MAX_FONT_SCALE}
       {...props}
       style={[
         TEXT_VARIANTS[variant],
