@@ -32,7 +32,7 @@ let sharedBrowser: Promise<Browser> | undefined;
 afterAll(async () => (await sharedBrowser)?.close());
 
 /** Opens a new browser profile whose tabs share one network. An uncaught error in any tab fails the test. */
-export async function launchBrowser() {
+export async function launchBrowser(locale = "en-US") {
   const browser = await (sharedBrowser ??= chromium.launch({
     executablePath: findChromium(),
     args: CHROMIUM_ARGUMENTS,
@@ -40,7 +40,7 @@ export async function launchBrowser() {
   const context = await browser.newContext({
     viewport: PHONE_VIEWPORT,
     deviceScaleFactor: 2,
-    locale: "en-US",
+    locale,
   });
   context.setDefaultTimeout(45_000);
   // With PREVIEW_URL, saving a source file would otherwise reload a tab during its test.
