@@ -58,7 +58,7 @@ test.each([
   ["en-US", /^3:04\sPM$/],
   ["en-GB", /^15:04$/],
   ["ja-US", /^15:04$/],
-  ["ko-KR", /^(오후|PM) 3:04$/],
+  ["ko-KR", /^오후 3:04$/],
   ["zh-Hans-CN", /^15:04$/],
   ["zh-Hant-TW", /^下午3:04$/],
 ])("a time in %s matches %s", async (locale, expectedPattern) => {
