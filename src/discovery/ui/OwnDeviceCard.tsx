@@ -79,5 +79,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  address: { flexShrink: 1 },
+  address: { maxWidth: "100%" },
 }));
