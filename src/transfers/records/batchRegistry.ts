@@ -123,11 +123,11 @@ export class BatchRegistry {
   }
 
   /** Calls `onSaved` once the records are stored: at once, or after a full disk has room again. */
-  saveFilesOrDefer(batch: BatchModel, files: readonly FileRecord[], onSaved: () => void): void {
+  saveFilesOrDefer(batch: BatchModel, files: readonly FileRecord[], onSaved?: () => void): void {
     this.addPendingWrite(() => {
       if (!this.batchesById.has(batch.id)) return;
       this.saveFiles(batch, files);
-      onSaved();
+      onSaved?.();
     });
   }
 

@@ -77,6 +77,9 @@ export class Sender {
       });
     });
 
+    // A temporary source may be the only copy, and start-up deletes those that have no record.
+    if (batch.record.hasTemporarySources) this.registry.saveFilesOrDefer(batch, batch.listFiles());
+
     const session = this.context.sessions.getSession(peerId);
     if (session) {
       this.runFiles(session, batch, batch.listFiles());
@@ -96,6 +99,9 @@ export class Sender {
       files.filter((file) => file.stopReason !== "sourceChanged"),
     );
     this.sendChangedFiles(batch, changedFiles);
+    // A kill during the background save of a large batch loses its last records.
+    const hasLostRecords = batch.totals.listedCount < batch.record.summary.fileCount;
+    if (hasLostRecords && !batch.isRunning) batch.settle("sourceMissing");
   }
 
   /** The caller retries the file afterwards. */

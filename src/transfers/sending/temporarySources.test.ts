@@ -84,10 +84,10 @@ test("a kill right after a temporary source is deleted leaves its file done", as
   expect(getBatch(restartedSender, receiver)?.state).toBe("done");
 });
 
-test("a kill before the batch is saved leaves no temporary source", async () => {
-  const { sender, receiver } = await createTransferPair();
+test("a kill while a selection waits leaves no temporary source", async () => {
+  const sender = await createTestDevice();
   const photo = createPhoto();
-  sender.transfers.send([receiver.id], [photo]);
+  sender.transfers.sendWhenConnected({ fingerprint: "0".repeat(64) }, [photo]);
 
   const restartedSender = await killAndRestart(sender);
 
@@ -108,4 +108,35 @@ test("a source that a full database kept is deleted once the database has room",
   await vi.advanceTimersByTimeAsync(5000);
 
   expect([countWhileFull, listTemporarySources(sender).length]).toEqual([1, 0]);
+});
+
+test("a kill right after sending keeps every temporary source for Retry", async () => {
+  const { sender, receiver } = await createTransferPair();
+  sender.transfers.send(
+    [receiver.id],
+    Array.from({ length: 40 }, () => createPhoto()),
+  );
+  const restartedSender = await killAndRestart(sender);
+
+  await retryWithReconnect(restartedSender, receiver);
+  await acceptNextOffer(receiver);
+
+  expect(await waitForState(restartedSender, receiver, "done")).toMatchObject({ doneCount: 40 });
+});
+
+test("files whose records a kill lost fail as sourceMissing once the others are sent", async () => {
+  installFakeClock();
+  const { sender, receiver } = await createTransferPair();
+  sender.transfers.send([receiver.id], Array(300).fill(createSource("a.txt", 1)));
+  vi.advanceTimersByTime(1000);
+  const restartedSender = await killAndRestart(sender);
+
+  await retryWithReconnect(restartedSender, receiver);
+  await acceptNextOffer(receiver);
+
+  expect(await waitForState(restartedSender, receiver, "failed")).toMatchObject({
+    stopReason: "sourceMissing",
+    doneCount: 256,
+    failedCount: 44,
+  });
 });
