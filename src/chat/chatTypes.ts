@@ -99,7 +99,7 @@ export interface ChatService {
   /** Deletes the plaintext recording. */
   sendVoiceNote(peerId: string, voiceNote: VoiceNote): Promise<Message>;
   saveDraftText(peerId: string, text: string): void;
-  /** Encrypts each file into the draft, and deletes its plaintext. */
+  /** Erases each file's metadata, encrypts it into the draft, and deletes its plaintext. */
   stageMedia(peerId: string, media: readonly PickedMedia[]): Promise<RefusedMedia[]>;
   unstageAttachment(peerId: string, attachmentId: string): void;
   /** Sends the staged attachments and then the text, and empties the draft. */

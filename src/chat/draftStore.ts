@@ -11,6 +11,7 @@ import { createRecordTable, type RecordTable } from "../storage/recordTable";
 import { createAttachmentKey, type AttachmentFiles } from "./attachmentFiles";
 import type { Draft, RefusedMedia } from "./chatTypes";
 import { buildMessageKey, parseMessageKey } from "./message";
+import { eraseMetadata } from "./metadata/eraseMetadata";
 import { setMapEntry } from "./setMapEntry";
 
 export const EMPTY_DRAFT: Draft = { text: "", attachments: [] };
@@ -99,6 +100,7 @@ export class DraftStore {
     const content = visualContentSchema.safeParse({ ...media, sizeBytes, key: createAttachmentKey() }).data;
     if (!content) return { reason: "unsupportedFormat", media, sizeBytes };
 
+    await eraseMetadata(this.fileSystem, media.uri);
     const id = createId();
     const messageKey = buildMessageKey(peerId, "out", id);
     await this.files.storeAttachment({ messageKey, key: content.key, source: media.uri }, () => {
