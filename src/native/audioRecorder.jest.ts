@@ -1,9 +1,10 @@
 import { beforeEach, expect, it, jest } from "@jest/globals";
 
-import { createNativeAudioRecorder } from "./audioRecorder";
+import { nativeAudioRecorder } from "./audioRecorder";
 
 const RECORDING_URI = "file:///cache/ExpoAudio/recording.m4a";
 const mockDeleteEntry = jest.fn();
+const mockPlayer = { pause: jest.fn(), remove: jest.fn(), release: jest.fn() };
 const mockRecorder = {
   prepareToRecordAsync: jest.fn(async (_options: unknown) => {}),
   record: jest.fn(),
@@ -15,25 +16,14 @@ const mockRecorder = {
 jest.mock("expo-audio", () => ({
   ...jest.requireActual<object>("expo-audio/src/RecordingConstants"),
   setAudioModeAsync: jest.fn(),
+  createAudioPlayer: () => mockPlayer,
   AudioModule: { AudioRecorder: jest.fn(() => mockRecorder) },
 }));
-jest.mock("expo-file-system", () => {
-  const Entry = jest.fn((...segments) => ({
-    exists: true,
-    delete: () => mockDeleteEntry(segments.join("/")),
-  }));
-  return { Paths: { cache: "file:///cache" }, Directory: Entry, File: Entry };
-});
+jest.mock("expo-file-system", () => ({ File: jest.fn((uri) => ({ delete: () => mockDeleteEntry(uri) })) }));
 
-const startRecording = () => createNativeAudioRecorder().startRecording(300_000);
+const startRecording = () => nativeAudioRecorder.startRecording(300_000);
 
 beforeEach(() => void jest.clearAllMocks());
-
-it("deletes recordings that an earlier process left", () => {
-  createNativeAudioRecorder();
-
-  expect(mockDeleteEntry.mock.calls).toEqual([["file:///cache/ExpoAudio"], ["file:///cache/Audio"]]);
-});
 
 it("records metered mono AAC for at most 300 s", async () => {
   await startRecording();
@@ -54,6 +44,12 @@ it("reports silence while the recorder has no level", async () => {
 it("resolves to the file and releases the recorder", async () => {
   expect(await (await startRecording()).stop()).toBe(RECORDING_URI);
   expect(mockRecorder.release).toHaveBeenCalledTimes(1);
+});
+
+it("deactivates the iOS audio session after a recording, by pausing a player", async () => {
+  await (await startRecording()).stop();
+
+  expect(mockPlayer.pause).toHaveBeenCalledTimes(1);
 });
 
 it("releases a recorder that cannot be prepared", async () => {

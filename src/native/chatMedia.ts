@@ -1,14 +1,24 @@
+import { Directory, Paths } from "expo-file-system";
 import { Share } from "react-native";
 
 import type { ChatMedia } from "../platform/chatMedia";
 import { nativeAudioPlayer } from "./audioPlayer";
-import { createNativeAudioRecorder } from "./audioRecorder";
+import { nativeAudioRecorder } from "./audioRecorder";
 import { nativeMediaPicker } from "./mediaPicker";
 
+/** Where expo-audio records on iOS and on Android, and where expo-image-picker writes on both. */
+const PLAINTEXT_DIRECTORY_NAMES = ["ExpoAudio", "Audio", "ImagePicker"];
+
+/** Deletes any recording, photo or video that a killed process left behind. */
 export function createNativeChatMedia(): ChatMedia {
+  for (const name of PLAINTEXT_DIRECTORY_NAMES) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
+
   return {
     picker: nativeMediaPicker,
-    recorder: createNativeAudioRecorder(),
+    recorder: nativeAudioRecorder,
     player: nativeAudioPlayer,
     shareText: async (message) => void (await Share.share({ message })),
   };
