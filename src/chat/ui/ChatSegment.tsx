@@ -111,7 +111,7 @@ function ConversationView({ peer, conversation, isCallActive }: ConversationView
         <Composer />
       </Animated.View>
       <MessageMenu message={menuMessage} onClose={() => setMenuMessage(null)} />
-      {lightboxItem && <Lightbox item={lightboxItem} onClose={() => setLightboxItem(null)} />}
+      {lightboxItem && <Lightbox initialItem={lightboxItem} onClose={() => setLightboxItem(null)} />}
     </ChatContext>
   );
 }

@@ -1,6 +1,8 @@
 import { Portal } from "@gorhom/portal";
 import { StatusBar } from "expo-status-bar";
 import { VideoView } from "expo-video";
+import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
+import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
 import { ExportIcon } from "phosphor-react-native/src/icons/Export";
 import { XIcon } from "phosphor-react-native/src/icons/X";
@@ -25,17 +27,20 @@ import { ThemeContext } from "../../ui/useTheme";
 import { useFilePlayer } from "./InlineVideo";
 import { MEDIA_COLORS } from "./mediaColors";
 import { useChatContext, type LightboxItem } from "./useChatContext";
+import { useLightboxNavigation } from "./useLightboxNavigation";
 import { ZoomablePhoto } from "./ZoomablePhoto";
 
 interface LightboxProps {
-  item: LightboxItem;
+  initialItem: LightboxItem;
   onClose(): void;
 }
 
-export function Lightbox({ item: { message, uri }, onClose }: LightboxProps): ReactNode {
+export function Lightbox({ initialItem, onClose }: LightboxProps): ReactNode {
   const { t } = useTranslation();
   const { fileActions, gallery } = useServices().platform;
   const { peer, isCallActive } = useChatContext();
+  const { item, showPrevious, showNext } = useLightboxNavigation(initialItem);
+  const { message, uri } = item;
   const runAction = useAction();
   const insets = useSafeAreaInsets();
   const [isGalleryDenied, setIsGalleryDenied] = useState(false);
@@ -45,9 +50,9 @@ export function Lightbox({ item: { message, uri }, onClose }: LightboxProps): Re
   const fadeStyle = useAnimatedStyle(() => ({ opacity: backdropOpacity.get() }));
   useBackButton(true, onClose);
 
-  async function saveToGallery(): Promise<void> {
+  async function saveToGallery(fileUri: FileUri): Promise<void> {
     if (!(await gallery.requestPermission())) return setIsGalleryDenied(true);
-    await gallery.addFile(uri);
+    await gallery.addFile(fileUri);
     showToast({ message: t("chat.media.saved"), tone: "success" });
   }
 
@@ -62,7 +67,15 @@ export function Lightbox({ item: { message, uri }, onClose }: LightboxProps): Re
             <StatusBar style="light" />
             <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]} />
             {content.kind === "photo" && (
-              <ZoomablePhoto uri={uri} size={content} backdropOpacity={backdropOpacity} onClose={onClose} />
+              <ZoomablePhoto
+                key={message.key}
+                uri={uri}
+                size={content}
+                backdropOpacity={backdropOpacity}
+                onPrevious={showPrevious}
+                onNext={showNext}
+                onClose={onClose}
+              />
             )}
             <Animated.View style={[styles.bar, { paddingTop: insets.top + SPACING.sm }, fadeStyle]}>
               <IconButton icon={XIcon} label={t("common.close")} onPress={onClose} />
@@ -77,8 +90,24 @@ export function Lightbox({ item: { message, uri }, onClose }: LightboxProps): Re
                   })}
                 </Text>
               </View>
+              {(showPrevious || showNext) && (
+                <View style={styles.navigation}>
+                  <IconButton
+                    icon={CaretLeftIcon}
+                    label={t("chat.media.previousPhoto")}
+                    isDisabled={!showPrevious}
+                    onPress={() => showPrevious?.()}
+                  />
+                  <IconButton
+                    icon={CaretRightIcon}
+                    label={t("chat.media.nextPhoto")}
+                    isDisabled={!showNext}
+                    onPress={() => showNext?.()}
+                  />
+                </View>
+              )}
             </Animated.View>
-            {content.kind === "video" && <FullScreenVideo uri={uri} isMuted={isCallActive} />}
+            {content.kind === "video" && uri && <FullScreenVideo uri={uri} isMuted={isCallActive} />}
             <Animated.View
               style={[styles.bar, styles.actions, { paddingBottom: insets.bottom + SPACING.md }, fadeStyle]}
             >
@@ -87,14 +116,16 @@ export function Lightbox({ item: { message, uri }, onClose }: LightboxProps): Re
                 icon={ExportIcon}
                 variant="neutral"
                 size="medium"
-                onPress={() => void runAction(() => fileActions.share(uri))}
+                isDisabled={!uri}
+                onPress={() => uri && void runAction(() => fileActions.share(uri))}
               />
               <Button
                 label={t("common.save")}
                 icon={DownloadSimpleIcon}
                 variant="neutral"
                 size="medium"
-                onPress={() => void runAction(saveToGallery)}
+                isDisabled={!uri}
+                onPress={() => uri && void runAction(() => saveToGallery(uri))}
               />
             </Animated.View>
           </View>
@@ -137,6 +168,7 @@ const styles = StyleSheet.create({
     backgroundColor: MEDIA_COLORS.scrim,
   },
   title: { flex: 1 },
+  navigation: { flexDirection: "row" },
   actions: { justifyContent: "center", flexWrap: "wrap" },
   videoFrame: { flex: 1 },
   video: { width: "100%", height: "100%" },

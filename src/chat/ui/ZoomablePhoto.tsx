@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import {
@@ -18,30 +18,47 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 
 import type { FileUri } from "../../platform/fileSystem";
+import { Text } from "../../ui/Text";
 import type { Size } from "../mediaSize";
 import { PlaintextImage } from "./PlaintextImage";
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
 const CLOSE_DISTANCE = 120;
+const SWIPE_DISTANCE = 60;
 const FADE_DISTANCE = 400;
 
 interface ZoomablePhotoProps {
-  uri: FileUri;
+  /** Null if the photo cannot be decrypted. */
+  uri: FileUri | null;
   size: Size;
   /** Lowered while the photo is dragged away. */
   backdropOpacity: SharedValue<number>;
+  /** Each of these must replace this component, which stays where the swipe left it. */
+  onPrevious?(): void;
+  onNext?(): void;
   onClose(): void;
 }
 
-/** Fills the window. Pinch or double-tap zooms; a drag pans a zoomed photo and closes an unzoomed one. */
-export function ZoomablePhoto({ uri, size, backdropOpacity, onClose }: ZoomablePhotoProps): ReactNode {
+/**
+ * Fills the window. Pinch or double-tap zooms, and a drag pans a zoomed photo. Unzoomed, a vertical drag closes
+ * it and a horizontal drag moves to the adjacent photo.
+ */
+export function ZoomablePhoto({
+  uri,
+  size,
+  backdropOpacity,
+  onPrevious,
+  onNext,
+  onClose,
+}: ZoomablePhotoProps): ReactNode {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const aspectRatio = size.width > 0 && size.height > 0 ? size.width / size.height : width / height;
   const fittedWidth = Math.min(width, height * aspectRatio);
   const fittedHeight = fittedWidth / aspectRatio;
 
+  const [isUndecodable, setIsUndecodable] = useState(false);
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
@@ -87,10 +104,15 @@ export function ZoomablePhoto({ uri, size, backdropOpacity, onClose }: ZoomableP
       },
       onDeactivate: () => {
         "worklet";
-        const isDismissed =
-          scale.get() === 1 && !wasPinched.get() && Math.abs(offsetY.get()) > CLOSE_DISTANCE;
-        if (isDismissed) scheduleOnRN(onClose);
-        else settlePhoto(scale.get(), offsetX.get(), offsetY.get());
+        const x = offsetX.get();
+        const y = offsetY.get();
+        const isUnzoomed = scale.get() === 1 && !wasPinched.get();
+        const onSwipe = x > 0 ? onPrevious : onNext;
+        if (isUnzoomed && onSwipe && Math.abs(x) > Math.max(SWIPE_DISTANCE, Math.abs(y))) {
+          backdropOpacity.set(1);
+          scheduleOnRN(onSwipe);
+        } else if (isUnzoomed && Math.abs(y) > CLOSE_DISTANCE) scheduleOnRN(onClose);
+        else settlePhoto(scale.get(), x, y);
       },
     }),
     useTapGesture({
@@ -108,15 +130,32 @@ export function ZoomablePhoto({ uri, size, backdropOpacity, onClose }: ZoomableP
     transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }, { scale: scale.get() }],
   }));
 
+  const canOpen = uri !== null && !isUndecodable;
   return (
     <GestureDetector gesture={gesture}>
-      <View accessible role="img" aria-label={t("chat.kinds.photo")} style={StyleSheet.absoluteFill}>
+      <View
+        accessible
+        role="img"
+        aria-label={t(canOpen ? "chat.kinds.photo" : "chat.media.cannotOpen")}
+        style={StyleSheet.absoluteFill}
+      >
         <Animated.View style={[styles.photo, transformStyle]}>
-          <PlaintextImage uri={uri} contentFit="contain" allowDownscaling={false} />
+          {canOpen ? (
+            <PlaintextImage
+              uri={uri}
+              contentFit="contain"
+              allowDownscaling={false}
+              onError={() => setIsUndecodable(true)}
+            />
+          ) : (
+            <Text color="muted" isCentered>
+              {t("chat.media.cannotOpen")}
+            </Text>
+          )}
         </Animated.View>
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ photo: { flex: 1, pointerEvents: "none" } });
+const styles = StyleSheet.create({ photo: { flex: 1, justifyContent: "center", pointerEvents: "none" } });

@@ -7,7 +7,8 @@ import type { PlaybackController } from "../playbackController";
 
 export interface LightboxItem {
   message: Message;
-  uri: FileUri;
+  /** Null if the attachment cannot be decrypted. */
+  uri: FileUri | null;
 }
 
 /** What the bubbles and the composer of one open conversation share. */

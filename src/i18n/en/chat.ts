@@ -68,6 +68,8 @@ export const chat = {
   },
   media: {
     fullScreen: "Full screen",
+    previousPhoto: "Previous photo",
+    nextPhoto: "Next photo",
     cannotOpen: "Can’t be opened",
     progress: "{{transferred}} of {{total}}",
     saved: "Saved to Photos",
