@@ -22,7 +22,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const top = useSafeAreaInsets().top + SPACING.xs;
   const toast = useStore(toastStore);
-  const toastHeight = useRef(0);
+  const toastHeight = useRef(MIN_TOUCH_TARGET);
 
   useEffect(() => {
     if (!toast) return;
