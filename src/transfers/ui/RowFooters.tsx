@@ -99,5 +99,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     minHeight: 16,
   },
-  buttons: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
+  buttons: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm, rowGap: SPACING.xs },
 });

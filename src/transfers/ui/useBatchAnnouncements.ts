@@ -40,6 +40,8 @@ export function useBatchAnnouncements(): void {
   useEffect(
     () =>
       transfers.onBatchSettled((batch) => {
+        // The reconnect banner reports a drop in the background, and a toast would repeat it on return.
+        if (batch.stopReason === "connectionLost" && platform.appState.get() === "background") return;
         if (batch.state === "done") platform.haptics.play("success");
         if (batch.peerId === visibleQueuePeerId.get()) return;
         const toast = createResultToast(batch, peers.getPeer(batch.peerId)?.displayName ?? "");
