@@ -1,6 +1,15 @@
 import type { FileChooser, Page } from "playwright-core";
 
-import { clickButton } from "./previewBrowser";
+import { addConnectedDevice, clickButton, openPhone, showSession } from "./previewBrowser";
+
+export const TABLET = "Kitchen tablet";
+
+export async function openFilesSegment() {
+  const page = await openPhone();
+  const peerId = await addConnectedDevice(page, TABLET);
+  await showSession(page, peerId, "files");
+  return { page, peerId };
+}
 
 export function createTextFile(name: string) {
   return { name, mimeType: "text/plain", buffer: Buffer.from(`content of ${name}`) };
@@ -78,4 +87,33 @@ export function throttleReads(page: Page, deviceName: string) {
       return { ...handle, read: (offset, length) => delay(length).then(() => handle.read(offset, length)) };
     };
   }, deviceName);
+}
+
+/** Offers "Budget.xlsx" to TABLET and deletes its source before the offer is accepted. */
+export async function sendMissingFile(page: Page, peerId: string) {
+  const uri = await page.evaluate((id) => {
+    const source = preview.samples.createSampleFile(preview.platform.fileSystem, "Budget.xlsx", 84_000);
+    preview.phone.transfers.send([id], [{ ...source, isTemporary: false }]);
+    return source.uri;
+  }, peerId);
+  await page.getByText("to accept…").waitFor();
+  await page.evaluate((source) => preview.platform.fileSystem.delete(source), uri);
+  await answerOffer(page, TABLET);
+  await page.getByText("File not found").waitFor();
+}
+
+/** Lets the gallery take one file, and leaves the next one pending until the test calls the returned function. */
+export async function pauseGallery(page: Page) {
+  const gate = await page.evaluateHandle(() => {
+    const { gallery } = preview.platform;
+    const { addFile } = gallery;
+    const control = { resume() {} };
+    const resumption = new Promise<void>((resolve) => (control.resume = resolve));
+    gallery.addFile = async (uri) => {
+      if (gallery.addedFiles.length > 0) await resumption;
+      await addFile(uri);
+    };
+    return control;
+  });
+  return () => gate.evaluate((control) => control.resume());
 }

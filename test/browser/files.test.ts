@@ -5,32 +5,20 @@ import type { Page } from "playwright-core";
 import { describe, expect, it } from "vitest";
 
 import { createTemporaryDirectory } from "../support/temporaryDirectory";
+import { offerFile, openIphone, suspendAndReturn } from "./backgroundControls";
 import {
   answerOffer,
   completeFirstLaunch,
   createTextFile,
   offerFiles,
+  openFilesSegment,
   pickFiles,
+  sendMissingFile,
+  TABLET,
   throttleReads,
   waitForReceivedCount,
 } from "./fileSteps";
-import {
-  addConnectedDevice,
-  clickButton,
-  launchBrowser,
-  openPhone,
-  openTab,
-  showSession,
-} from "./previewBrowser";
-
-const TABLET = "Kitchen tablet";
-
-async function openFilesSegment() {
-  const page = await openPhone();
-  const peerId = await addConnectedDevice(page, TABLET);
-  await showSession(page, peerId, "files");
-  return { page, peerId };
-}
+import { addConnectedDevice, clickButton, launchBrowser, openPhone, openTab } from "./previewBrowser";
 
 /** The paths of the files that a demo device has received, or this phone if `deviceName` is absent. */
 function listReceivedPaths(page: Page, deviceName?: string) {
@@ -99,6 +87,22 @@ describe("sending", () => {
     await expectReceivedPaths(page, TABLET, ["a.txt"]);
   });
 
+  it("sends a missing source once it is picked again", async () => {
+    const { page, peerId } = await openFilesSegment();
+    await sendMissingFile(page, peerId);
+    await pickFiles(page, "Pick again", { name: "Budget.xlsx", mimeType: "", buffer: Buffer.alloc(84_000) });
+    await expectReceivedPaths(page, TABLET, ["Budget.xlsx"]);
+  });
+
+  it("leaves a transfer that suspension interrupted to the reconnect banner", async () => {
+    const page = await openIphone();
+    await addConnectedDevice(page, TABLET);
+    await offerFile(page, TABLET);
+    await suspendAndReturn(page);
+    await page.getByRole("button", { name: "Reconnect and resume" }).waitFor();
+    expect(await page.getByText("stopped: Connection lost").count()).toBe(0);
+  });
+
   it("sends a share that arrived before first launch had finished", async () => {
     const page = await openTab(await launchBrowser());
     await page.getByLabel("Your name").waitFor();
@@ -150,6 +154,34 @@ describe("receiving", () => {
     expect(await offerTitle.count()).toBe(0);
     await clickButton(page, "Decline");
     await offerTitle.waitFor();
+  });
+
+  it("hides an offer until a ringing call has ended", async () => {
+    const { page } = await openFilesSegment();
+    const offerTitle = page.getByRole("heading", { name: "Kitchen tablet wants to send 1 file" });
+    await offerFiles(page, TABLET, { "a.txt": 1 });
+    await offerTitle.waitFor();
+    await page.evaluate(
+      (name) => preview.devices[name].calls.placeCall(preview.phone.identity.deviceId),
+      TABLET,
+    );
+    await page.getByRole("button", { name: "Answer" }).waitFor();
+    expect(await offerTitle.count()).toBe(0);
+    await page.evaluate((name) => preview.devices[name].calls.hangUp(), TABLET);
+    await clickButton(page, "Accept");
+    await waitForReceivedCount(page, 1);
+  });
+
+  it("receives later files without asking after Accept all", async () => {
+    const { page, peerId } = await openFilesSegment();
+    await page.evaluate((id) => preview.phone.peers.saveDevice(id), peerId);
+    await offerFiles(page, TABLET, { "first.txt": 1 });
+    await page.getByRole("switch", { name: "Accept all from this device" }).click();
+    await clickButton(page, "Accept");
+    await waitForReceivedCount(page, 1);
+    await offerFiles(page, TABLET, { "second.txt": 1 });
+    await waitForReceivedCount(page, 2);
+    expect(await listReceivedPaths(page)).toEqual(["first.txt", "second.txt"]);
   });
 
   it("does not render a finished row again while another file makes progress", async () => {

@@ -5,14 +5,17 @@ import {
   answerOffer,
   createTextFile,
   offerFiles,
+  pauseGallery,
   pickFiles,
+  sendMissingFile,
+  TABLET,
   throttleReads,
   waitForReceivedCount,
 } from "../browser/fileSteps";
 import { addConnectedDevice, clickButton, openPhone, showSession } from "../browser/previewBrowser";
 import { captureScreen } from "./captureScreen";
+import { doubleTextSize } from "./doubleTextSize";
 
-const TABLET = "Kitchen tablet";
 const LONG_NAME = "Meeting room display, 3rd floo";
 const LONG_FILE_NAME = "Rental agreement for the summer house, signed by everyone.pdf";
 const DOCUMENTS = {
@@ -53,7 +56,6 @@ function sendFile(page: Page, peerId: string, name: string, sizeBytes: number) {
     (file) => {
       const source = preview.samples.createSampleFile(preview.platform.fileSystem, file.name, file.sizeBytes);
       preview.phone.transfers.send([file.peerId], [source]);
-      return source.uri;
     },
     { peerId, name, sizeBytes },
   );
@@ -78,7 +80,10 @@ it("receiving", async () => {
   await captureScreen(page, "files-verified");
   await clickButton(page, "More for 4 files");
   await captureAfterText(page, "Remove from list", "files-batch-menu");
+  const resumeGallery = await pauseGallery(page);
   await clickButton(page, /^Save to Photos/);
+  await captureAfterText(page, "1 of 4 saved", "files-saving");
+  await resumeGallery();
   await captureAfterText(page, "Saved 4 items", "files-saved");
   await clickButton(page, "More for IMG_2042.png");
   await captureAfterText(page, "SHA-256", "files-details");
@@ -139,11 +144,7 @@ it("picking while waiting", async () => {
 
 it("failures", async () => {
   const { page, peerId } = await openFilesSegment();
-  const uri = await sendFile(page, peerId, "Budget.xlsx", 84_000);
-  await page.getByText("to accept…").waitFor();
-  await page.evaluate((source) => preview.platform.fileSystem.delete(source), uri);
-  await answerOffer(page, TABLET);
-  await page.getByText("File not found").waitFor();
+  await sendMissingFile(page, peerId);
   await page.evaluate(() => (preview.platform.fileSystem.hashFile = async () => "0".repeat(64)));
   await offerFiles(page, TABLET, { "Tickets.zip": 910_000 });
   await clickButton(page, "Accept");
@@ -166,6 +167,26 @@ it("a small phone and long names", async () => {
   await captureScreen(page, "files-verified-small");
   await clickButton(page, `More for ${LONG_FILE_NAME}`);
   await captureAfterText(page, "SHA-256", "files-details-small");
+});
+
+it("text at 200%", async () => {
+  const { page, peerId } = await openFilesSegment();
+  await doubleTextSize(page);
+  await sendMissingFile(page, peerId);
+  await captureScreen(page, "files-failure-large-text");
+  await throttleReads(page, TABLET);
+  await offerFiles(page, TABLET, { [LONG_FILE_NAME]: 90_000, "Beach day.mov": 64_000_000 });
+  await captureAfterText(page, "wants to send", "files-offer-large-text");
+  await clickButton(page, "Accept");
+  await captureAfterText(page, /^[1-9]\d% · .* of 64 MB/, "files-transferring-large-text");
+  await clickButton(page, `More for ${LONG_FILE_NAME}`);
+  await captureAfterText(page, "SHA-256", "files-details-large-text");
+  await clickButton(page, "Save to a folder");
+  await page.evaluate(() => preview.router.navigate("/received"));
+  await clickButton(page, "Select");
+  await captureAfterText(page, "0 selected", "received-large-text");
+  await page.evaluate(() => preview.platform.incomingShares.share({ texts: ["Menu"] }));
+  await captureAfterText(page, "Ready to receive", "share-large-text");
 });
 
 it("received files", async () => {
