@@ -4,7 +4,7 @@ import { afterEach, expect, it, jest } from "@jest/globals";
 import { createVideoPlayer } from "expo-video";
 import { Platform } from "react-native";
 
-import { generateVideoThumbnail } from "./generateVideoThumbnail";
+import { generateVideoThumbnail } from "./useVideoThumbnail";
 
 jest.mock("expo-video", () => ({ createVideoPlayer: jest.fn() }));
 
