@@ -7,7 +7,7 @@ import { RADII, SPACING, type Tone } from "./theme";
 import { useTheme } from "./useTheme";
 
 /** At a font scale of 1. */
-const MIN_CONTENT_WIDTH = 180;
+const MIN_CONTENT_WIDTHS = { titleOnly: 128, withMessage: 180 };
 
 export interface BannerProps {
   tone: Tone;
@@ -22,9 +22,10 @@ export interface BannerProps {
 export function Banner({ tone, icon: BannerIcon, title, message, actions, style }: BannerProps): ReactNode {
   const { fill, border, text } = useTheme().tones[tone];
   const { fontScale } = useWindowDimensions();
+  const minContentWidth = MIN_CONTENT_WIDTHS[message === undefined ? "titleOnly" : "withMessage"];
   return (
     <View style={[styles.banner, { backgroundColor: fill, borderColor: border }, style]}>
-      <View accessible role="status" style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
+      <View accessible role="status" style={[styles.content, { flexBasis: minContentWidth * fontScale }]}>
         <BannerIcon size={20} weight="fill" color={text} />
         <View style={styles.text}>
           <Text variant="secondaryStrong" color={tone}>
