@@ -71,6 +71,8 @@ export const chat: Catalogue["chat"] = {
   },
   media: {
     fullScreen: "全画面表示",
+    previousPhoto: "前の写真",
+    nextPhoto: "次の写真",
     cannotOpen: "開けません",
     progress: "{{transferred}} / {{total}}",
     saved: "「写真」に保存しました",

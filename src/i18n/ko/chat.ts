@@ -71,6 +71,8 @@ export const chat: Catalogue["chat"] = {
   },
   media: {
     fullScreen: "전체 화면",
+    previousPhoto: "이전 사진",
+    nextPhoto: "다음 사진",
     cannotOpen: "열 수 없음",
     progress: "{{transferred}} / {{total}}",
     saved: "사진 앱에 저장됨",

@@ -70,6 +70,8 @@ export const chat: Catalogue["chat"] = {
   },
   media: {
     fullScreen: "全屏",
+    previousPhoto: "上一张照片",
+    nextPhoto: "下一张照片",
     cannotOpen: "无法打开",
     progress: "{{transferred}} / {{total}}",
     saved: "已保存到相册",

@@ -70,6 +70,8 @@ export const chat: Catalogue["chat"] = {
   },
   media: {
     fullScreen: "全螢幕",
+    previousPhoto: "上一張照片",
+    nextPhoto: "下一張照片",
     cannotOpen: "無法開啟",
     progress: "{{transferred}} / {{total}}",
     saved: "已儲存到相簿",
