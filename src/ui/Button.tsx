@@ -12,7 +12,7 @@ export type ButtonVariant = "primary" | "neutral" | "danger" | "success" | "ghos
 const SIZES = {
   small: { minHeight: 32, paddingHorizontal: SPACING.md },
   medium: { minHeight: 40, paddingHorizontal: SPACING.lg },
-  large: { minHeight: 48, paddingHorizontal: SPACING.xl },
+  large: { minHeight: 48, paddingHorizontal: SPACING.lg },
 };
 
 export function getButtonColors(

@@ -28,6 +28,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={variant.startsWith("mono") ? MAX_MONO_FONT_SCALE : MAX_FONT_SCALE}
+      lineBreakStrategyIOS="hangul-word"
       {...props}
       style={[
         TEXT_VARIANTS[variant],

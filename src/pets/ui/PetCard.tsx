@@ -83,7 +83,9 @@ function PetFields({ pet }: { pet: Pet }): ReactNode {
       <Text variant="secondary" color="muted">
         {row.field}
       </Text>
-      <Text variant="secondaryStrong">{row.value}</Text>
+      <Text variant="secondaryStrong" style={styles.value}>
+        {row.value}
+      </Text>
     </View>
   ));
 }
@@ -111,5 +113,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   // Takes the spare height, so that the fields of two cards line up.
   title: { marginBottom: "auto" },
-  field: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: SPACING.sm },
+  field: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
+  value: { marginLeft: "auto" },
 }));
