@@ -29,20 +29,20 @@ export const background: Catalogue["background"] = {
   },
   settings: {
     title: "通知",
-    label: "バックグラウンドでの招待",
+    label: "バックグラウンド招待",
     hint: "保存済みデバイスからの接続リクエストを通知します。",
     denied: "通知がオフのため、招待はLanyardを開いている間だけ届きます。",
     serviceFooter: "オンの間はLanyardが動作し続け、サイレント通知が表示されます。",
     suspensionFooter:
       "アプリを離れるか画面をロックすると、約30秒後にiOSがLanyardを一時停止します。Lanyardはプッシュサーバーを使わないため、その後は招待が届きません。",
     enabledNotice:
-      "バックグラウンドでの招待をオンにしました。ほかのアプリの使用中も、保存済みデバイスから招待が届きます。",
-    brieflyEnabledNotice: "バックグラウンドでの招待をオンにしました。Lanyardを離れてから約30秒間届きます。",
+      "バックグラウンド招待をオンにしました。ほかのアプリの使用中も、保存済みデバイスから招待が届きます。",
+    brieflyEnabledNotice: "バックグラウンド招待をオンにしました。Lanyardを離れてから約30秒間届きます。",
   },
   reconnect: {
     title: "{{name}}との接続が切れました",
-    titleWithCount_one: "{{count, number}}台のデバイスとの接続が切れました",
-    titleWithCount_other: "{{count, number}}台のデバイスとの接続が切れました",
+    titleWithCount_one: "{{count, number}}台との接続が切れました",
+    titleWithCount_other: "{{count, number}}台との接続が切れました",
     message: "Lanyardがバックグラウンドにある間に接続が終了しました。",
     messageWithTransfers: "ファイルは中断したところから再開されます。",
     resume: "再接続して再開",

@@ -18,7 +18,7 @@ export const calls: Catalogue["calls"] = {
   missed: "不在着信",
   missedFrom: "{{name}}からの不在着信",
   returnToCall: "{{name}}との通話に戻る",
-  sendVoiceNote: "ボイスメッセージを送る",
+  sendVoiceNote: "ボイスメッセージ",
   status: {
     calling: "呼び出し中…",
     connecting: "接続中…",

@@ -24,7 +24,7 @@ export const library: Catalogue["library"] = {
     delete: "ライブラリから削除",
     deleteTitle: "{{name}}を削除しますか？",
     deleteMessage:
-      "ライブラリから削除され、バックグラウンドでの招待が届かなくなります。チャットとファイルは残ります。",
+      "ライブラリから削除され、バックグラウンド招待が届かなくなります。チャットとファイルは残ります。",
   },
   group: {
     options: "{{name}}のオプション",

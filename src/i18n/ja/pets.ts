@@ -14,7 +14,7 @@ export const pets: Catalogue["pets"] = {
     species: "種類",
     food: "ごはん",
     mood: "気分",
-    lifeStage: "成長段階",
+    lifeStage: "成長",
   },
   fieldValue: "{{field}}：{{value}}",
   species: {
