@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { SessionSegment } from "../ui/navigation";
-import { FONTS, MIN_TOUCH_TARGET, RADII } from "../ui/theme";
+import { FONT_STYLES, MIN_TOUCH_TARGET, RADII } from "../ui/theme";
 import { useServices } from "../ui/useServices";
 import { useStoreSelector } from "../ui/useStore";
 import { createThemedStyles, useTheme } from "../ui/useTheme";
@@ -21,7 +21,7 @@ export function SegmentBar({ peerId, selectedSegment, onSelect }: SegmentBarProp
   const styles = useStyles();
   const { scheme, colors, tones } = useTheme();
   const unreadCount = useStoreSelector(useServices().chat.unreadCounts, (counts) => counts.get(peerId) ?? 0);
-  const font = { fontFamily: FONTS.semiBold, fontSize: 15, fontWeight: "normal" } as const;
+  const font = { ...FONT_STYLES.semiBold, fontSize: 15 };
 
   function getLabel(name: SessionSegment): string {
     const segment = t(`connections.session.segments.${name}`);
@@ -29,9 +29,13 @@ export function SegmentBar({ peerId, selectedSegment, onSelect }: SegmentBarProp
     return hasCount ? t("connections.session.segmentWithCount", { segment, unreadCount }) : segment;
   }
 
+  const labels = SESSION_SEGMENTS.map(getLabel);
+  // On Android the library uses each test id as the segment's accessibility label. Its types omit both props.
+  const accessibilityProps = { testIDS: labels, accessibilityHintSeperator: "/" };
   return (
     <SegmentedControl
-      values={SESSION_SEGMENTS.map(getLabel)}
+      {...accessibilityProps}
+      values={labels}
       selectedIndex={SESSION_SEGMENTS.indexOf(selectedSegment)}
       onChange={({ nativeEvent }) =>
         onSelect(SESSION_SEGMENTS[nativeEvent.selectedSegmentIndex] ?? selectedSegment)
@@ -42,6 +46,7 @@ export function SegmentBar({ peerId, selectedSegment, onSelect }: SegmentBarProp
       fontStyle={{ ...font, color: colors.muted }}
       activeFontStyle={{ ...font, color: colors.text }}
       style={styles.control}
+      tabStyle={styles.tab}
       sliderStyle={styles.slider}
     />
   );
@@ -49,5 +54,6 @@ export function SegmentBar({ peerId, selectedSegment, onSelect }: SegmentBarProp
 
 const useStyles = createThemedStyles(() => ({
   control: { height: MIN_TOUCH_TARGET, borderRadius: RADII.pill },
+  tab: { height: MIN_TOUCH_TARGET },
   slider: { borderRadius: RADII.pill },
 }));

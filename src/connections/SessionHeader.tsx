@@ -11,7 +11,7 @@ import { IconButton } from "../ui/IconButton";
 import { PageHeader } from "../ui/PageHeader";
 import { ScalePressable } from "../ui/ScalePressable";
 import { Text } from "../ui/Text";
-import { FONTS, MIN_TOUCH_TARGET, SPACING } from "../ui/theme";
+import { FONT_STYLES, MIN_TOUCH_TARGET, SPACING } from "../ui/theme";
 import { useIsConnected } from "../ui/usePeer";
 import { useTheme } from "../ui/useTheme";
 import { SessionMenu } from "./SessionMenu";
@@ -62,6 +62,6 @@ export function SessionHeader({ peer }: { peer: Peer }): ReactNode {
 const styles = StyleSheet.create({
   avatarButton: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET, alignItems: "center" },
   text: { flex: 1 },
-  name: { fontFamily: FONTS.bold },
+  name: FONT_STYLES.bold,
   status: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
 });
