@@ -9,9 +9,8 @@ export function OnboardingScreen(): ReactNode {
   const [page, setPage] = useState<"name" | "permissions">("name");
   useBackButton(page === "permissions", () => setPage("name"));
   return (
-    <>
+    <ToastHost>
       {page === "name" ? <NamePage onSaved={() => setPage("permissions")} /> : <PermissionsPage />}
-      <ToastHost />
-    </>
+    </ToastHost>
   );
 }
