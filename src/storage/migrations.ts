@@ -21,7 +21,20 @@ export const MIGRATIONS: readonly string[] = [
   );
   CREATE INDEX calls_by_peer ON calls (peer_id, sort_order);
 
-  CREATE TABLE transfer_batches (id TEXT PRIMARY KEY, nonce BLOB NOT NULL, body BLOB NOT NULL);
+  CREATE TABLE transfer_batches (
+    sort_order INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    peer_id TEXT NOT NULL,
+    wire_key TEXT NOT NULL,
+    is_hidden INTEGER NOT NULL,
+    needs_recovery INTEGER NOT NULL,
+    stored_count INTEGER NOT NULL,
+    stored_bytes INTEGER NOT NULL,
+    nonce BLOB NOT NULL,
+    body BLOB NOT NULL
+  );
+  CREATE INDEX transfer_batches_by_peer ON transfer_batches (peer_id, wire_key);
+  CREATE INDEX transfer_batches_to_recover ON transfer_batches (sort_order) WHERE needs_recovery = 1;
   CREATE TABLE transfer_pages (id TEXT PRIMARY KEY, nonce BLOB NOT NULL, body BLOB NOT NULL);
 
   CREATE TABLE messages (

@@ -41,7 +41,7 @@ export class Attachments {
     attachmentId,
     direction,
   }: AttachmentKey & { direction: Direction }): BatchModel | undefined {
-    const batch = this.parts.registry.findBatch(peerId, direction, attachmentId);
+    const batch = this.parts.registry.findLoadedBatch(peerId, direction, attachmentId);
     return batch?.record.isAttachment ? batch : undefined;
   }
 

@@ -9,6 +9,7 @@ import {
   type RetryScope,
 } from "../protocol/transferFrames";
 import type { ServiceContext } from "../sessions/serviceContext";
+import type { Session } from "../sessions/sessionTypes";
 import { Attachments } from "./attachments";
 import { getErrorCode } from "./fileErrors";
 import { IncomingRuns } from "./receiving/incomingRuns";
@@ -23,7 +24,7 @@ import { describeSelection, listDirectoryFiles, type SelectedFile } from "./sele
 import { Sender } from "./sending/sender";
 import { Sources } from "./sending/sources";
 import { WaitingSelections } from "./sending/waitingSelections";
-import type { Batch, SourceFile, TransferService } from "./transferTypes";
+import type { Batch, Direction, SourceFile, TransferService } from "./transferTypes";
 import { isInterrupted, TransferViews } from "./views/transferViews";
 
 export function createTransferService(context: ServiceContext): TransferService {
@@ -89,6 +90,18 @@ export function createTransferService(context: ServiceContext): TransferService 
     return batch.record.direction === "out" ? sender : incomingRuns;
   }
 
+  /** A frame can resume or stop a large stored batch, so it waits until that has been decrypted. */
+  function handleWhenLoaded(
+    session: Session,
+    direction: Direction,
+    wireId: string,
+    handle: () => void,
+  ): void {
+    registry.runWhenLoaded(registry.findBatch(session.peerId, direction, wireId), () => {
+      if (sessions.getSession(session.peerId) === session) handle();
+    });
+  }
+
   const getAttachmentProgress = views.createFamily((key) => {
     const [peerId = "", attachmentId = "", direction] = key.split(":");
     const batch = attachments.findBatch({
@@ -103,16 +116,21 @@ export function createTransferService(context: ServiceContext): TransferService 
     sessions.subscribeToFrames(fileMetaFrame, (session, wireId, meta) => {
       if (!BATCH_ID_PATTERN.test(wireId))
         return logger.warn(`Dropped fileMeta frame ${wireId}: id is invalid`);
-      (meta.isAttachment ? attachments : receiver).handleFileMeta(session, wireId, meta);
+      const handler = meta.isAttachment ? attachments : receiver;
+      handleWhenLoaded(session, "in", wireId, () => handler.handleFileMeta(session, wireId, meta));
     }),
     sessions.subscribeToChunks((...chunk) => incomingRuns.handleChunk(...chunk)),
     sessions.subscribeToFrames(fileDoneFrame, (session, wireId, { indexes }) =>
       incomingRuns.findRun(session, wireId)?.finishFiles(indexes),
     ),
-    sessions.subscribeToFrames(transferAcceptFrame, (...frame) => sender.handleAccept(...frame)),
+    sessions.subscribeToFrames(transferAcceptFrame, (session, wireId, accept) =>
+      handleWhenLoaded(session, "out", wireId, () => sender.handleAccept(session, wireId, accept)),
+    ),
     sessions.subscribeToFrames(transferAckFrame, (...frame) => sender.handleAck(...frame)),
     sessions.subscribeToFrames(transferRejectFrame, (session, wireId, reject) =>
-      (reject.from === "receiver" ? sender : receiver).handleReject(session, wireId, reject),
+      reject.from === "receiver"
+        ? handleWhenLoaded(session, "out", wireId, () => sender.handleReject(session, wireId, reject))
+        : handleWhenLoaded(session, "in", wireId, () => receiver.handleReject(session, wireId, reject)),
     ),
     sessions.onSessionOpened((session) => {
       runCleanUp(() => recoverPartialFiles(receiverParts));
@@ -167,7 +185,7 @@ export function createTransferService(context: ServiceContext): TransferService 
     },
     cancelBatch(batchId) {
       const batch = registry.getBatch(batchId);
-      if (batch) getSide(batch).cancelBatch(batch);
+      if (batch) registry.runWhenLoaded(batch, () => getSide(batch).cancelBatch(batch));
     },
     retryTransfer,
     async retryBatch(batchId) {
@@ -176,7 +194,7 @@ export function createTransferService(context: ServiceContext): TransferService 
     },
     retryInterrupted(peerId) {
       const batches = registry
-        .listBatches()
+        .listLoadedBatches()
         .filter((batch) => batch.record.peerId === peerId && isInterrupted(batch));
       return retryBatches(peerId, batches, "failed");
     },
@@ -192,9 +210,11 @@ export function createTransferService(context: ServiceContext): TransferService 
       const batch = registry.getBatch(batchId);
       if (!batch) return;
       if (batch.record.direction === "out") return sender.removeBatch(batch);
-      incomingRuns.cancelBatch(batch);
-      batch.updateRecord({ isHidden: true });
-      receivedFiles.deleteBatchIfUnused(batch);
+      registry.runWhenLoaded(batch, () => {
+        incomingRuns.cancelBatch(batch);
+        batch.updateRecord({ isHidden: true });
+        receivedFiles.deleteBatchIfUnused(batch);
+      });
     },
 
     activity: views.activity,

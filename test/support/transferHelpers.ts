@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from "node:crypto";
-import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { cpSync, existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import type { FileSystem } from "../../src/platform/fileSystem";
@@ -127,6 +127,13 @@ export async function retryWithReconnect(device: TestDevice, peer: TestDevice) {
   const retry = device.transfers.retryBatch(getBatch(device, peer)?.id ?? "");
   peer.sessions.answerRequest((await waitForRequest(device, peer)).id, "accept");
   return retry;
+}
+
+/** Restarts from a copy of the disk as it is now, without what a clean shutdown would save. */
+export function killAndRestart(device: TestDevice) {
+  const directory = createTemporaryDirectory();
+  cpSync(device.directory, directory, { recursive: true });
+  return device.restart({ directory });
 }
 
 type FileSystemOverride = (fileSystem: FileSystem) => Partial<FileSystem>;

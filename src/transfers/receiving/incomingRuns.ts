@@ -38,7 +38,7 @@ export class IncomingRuns {
   }
 
   findRun(session: Session, wireId: string): IncomingRun | undefined {
-    return this.getRun(this.parts.registry.findBatch(session.peerId, "in", wireId));
+    return this.getRun(this.parts.registry.findLoadedBatch(session.peerId, "in", wireId));
   }
 
   /** Counts the bytes that running batches have yet to write. */

@@ -66,7 +66,7 @@ export class OutputDirectory {
         batch.completeFile(file, { ...this.choosePath(batch, file, plan), location: "app" }),
       );
     }
-    runStep(files, () => this.registry.saveFiles(batch, files));
+    runStep(files, () => this.registry.writer.saveFiles(batch, files));
     for (const file of files) {
       runStep([file], () =>
         fileSystem.moveFile(this.partialFiles.getUri(batch, file), getOutputUri(fileSystem, file)),

@@ -54,8 +54,10 @@ export class ReceivedFiles {
     const searchKey = getSearchKey(search.trim());
     const yieldIfDue = createYielder();
     const results: ReceivedFile[] = [];
-    for (const batch of this.parts.registry.listBatches()) {
-      if (batch.totals.storedCount === 0 || (batchId !== undefined && batch.id !== batchId)) continue;
+    const { registry } = this.parts;
+    for (const id of batchId === undefined ? registry.getUsage().keys() : [batchId]) {
+      const batch = registry.getBatch(id);
+      if (!batch) continue;
       await batch.loadFiles();
       for (const file of batch.listFiles()) {
         const isMatch =

@@ -33,7 +33,7 @@ export function recoverPartialFiles({
       if (chunksDone !== file.chunksDone) batch.updateFile(file, { chunksDone });
     }
   }
-  for (const batch of registry.listBatches()) {
+  for (const batch of registry.listLoadedBatches()) {
     if (batch.record.isAttachment && isExpired(batch)) registry.deleteBatch(batch);
   }
 }

@@ -11,6 +11,9 @@ import {
   type Totals,
 } from "./transferRecords";
 
+/** The most pages that one action may decrypt without yielding. */
+const MAX_BLOCKING_PAGE_COUNT = 16;
+
 export interface Page {
   readonly index: number;
   readonly files: Map<number, FileRecord>;
@@ -34,26 +37,31 @@ export class BatchModel {
   isRunning = false;
   /** Bytes that crossed the network in this process. Unlike `transferredBytes`, a resume does not raise it. */
   movedBytes = 0;
+  /** Outgoing only. No file is offered before it resolves, so that a kill never splits a selection. */
+  selectionSaved: Promise<void> = Promise.resolve();
 
   private readonly owner: BatchOwner;
   private readonly pages = new Map<number, Page>();
   private readonly storedPageCount: number;
   private readonly activeCounts = new Map<TransferState, number>();
+  private loading: Promise<void> | null = null;
 
   constructor(id: string, record: BatchRecord, owner: BatchOwner) {
     this.id = id;
     this.record = record;
     this.owner = owner;
     this.totals = { ...record.storedTotals };
-    this.storedPageCount = this.pageCount;
-  }
-
-  get pageCount(): number {
-    return Math.ceil(this.record.indexCount / FILES_PER_PAGE);
+    this.storedPageCount = Math.ceil(record.indexCount / FILES_PER_PAGE);
   }
 
   get isComplete(): boolean {
     return this.totals.doneCount === this.record.summary.fileCount;
+  }
+
+  /** True if listing the stopped files could block the JavaScript thread. */
+  get needsLoading(): boolean {
+    if (this.isComplete) return false;
+    return this.loading !== null || this.storedPageCount - this.pages.size > MAX_BLOCKING_PAGE_COUNT;
   }
 
   get remainingBytes(): number {
@@ -108,12 +116,9 @@ export class BatchModel {
     return [...new Set(files.map((file) => this.getPage(file.index)))];
   }
 
-  async loadFiles(): Promise<void> {
-    const yieldIfDue = createYielder();
-    for (let pageIndex = 0; pageIndex < this.storedPageCount; pageIndex++) {
-      this.getPage(pageIndex * FILES_PER_PAGE);
-      await yieldIfDue();
-    }
+  loadFiles(): Promise<void> {
+    this.loading ??= this.loadPages().finally(() => (this.loading = null));
+    return this.loading;
   }
 
   addFile(file: FileRecord): void {
@@ -189,6 +194,14 @@ export class BatchModel {
     if (this.isComplete) return null;
     if (this.countStoppedFiles().failed === 0) return reasons[0] ?? "cancelledLocally";
     return reasons.find((reason) => getStoppedState(reason) === "failed") ?? "connectionLost";
+  }
+
+  private async loadPages(): Promise<void> {
+    const yieldIfDue = createYielder();
+    for (let pageIndex = 0; pageIndex < this.storedPageCount; pageIndex++) {
+      this.getPage(pageIndex * FILES_PER_PAGE);
+      await yieldIfDue();
+    }
   }
 
   private listLoadedFiles(): FileRecord[] {

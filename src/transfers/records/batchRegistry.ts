@@ -1,26 +1,13 @@
 import { createId } from "../../common/createId";
 import { createEmitter } from "../../common/emitter";
 import { getErrorMessage, type Logger } from "../../common/logger";
-import { formatTransferId, parseTransferId } from "../../protocol/transferFrames";
+import { parseTransferId } from "../../protocol/transferFrames";
 import type { Storage } from "../../storage/openStorage";
-import { createRecordTable, type RecordTable } from "../../storage/recordTable";
 import type { Direction } from "../transferTypes";
-import { BatchModel, type BatchOwner, type Page } from "./batchModel";
-import {
-  batchRecordSchema,
-  createTotals,
-  pageSchema,
-  replaceTotals,
-  sumFiles,
-  type BatchRecord,
-  type FileRecord,
-} from "./transferRecords";
-
-const SAVE_DELAY_MS = 1000;
-/** A large change is saved in steps, so that encryption never blocks the JavaScript thread for long. */
-const MAX_PAGES_PER_SAVE = 16;
-const BACKLOG_SAVE_DELAY_MS = 100;
-const RETRY_SAVE_DELAY_MS = 5000;
+import { BatchModel, type BatchOwner } from "./batchModel";
+import { BatchTable, hasUnsavedFiles, type StoredUsage } from "./batchTable";
+import { BatchWriter } from "./batchWriter";
+import { createTotals, type BatchRecord, type FileRecord } from "./transferRecords";
 
 type NewBatch = Pick<BatchRecord, "peerId" | "direction" | "wireId" | "isAttachment" | "summary">;
 
@@ -33,52 +20,79 @@ function isStored({ record }: BatchModel): boolean {
   return !record.isAttachment || record.direction === "in";
 }
 
-/** Every batch. Changes are saved in the background; `saveFiles` saves at once. */
+/** Every batch. A finished one is decrypted on first use, so that start-up does not grow with the history. */
 export class BatchRegistry {
   readonly changeEvents = createEmitter();
   readonly settleEvents = createEmitter<BatchModel>();
   readonly startEvents = createEmitter<BatchModel>();
+  readonly writer: BatchWriter;
 
-  private readonly storage: Storage;
+  private readonly table: BatchTable;
   private readonly logger: Logger;
-  private readonly batchTable: RecordTable<BatchRecord>;
-  private readonly pageTable: RecordTable<FileRecord[]>;
   private readonly batchesById = new Map<string, BatchModel>();
   private readonly batchesByWireKey = new Map<string, BatchModel>();
-  private readonly dirtyBatches = new Set<BatchModel>();
-  /** Writes that have failed so far, oldest first. */
-  private readonly pendingWrites = new Set<() => void>();
-  private saveTimer: ReturnType<typeof setTimeout> | null = null;
+  /** Rows that are unreadable, or whose deletion has not been stored yet. */
+  private readonly ignoredIds = new Set<string>();
+  /** Oldest first. Each set is read on first use. */
+  private readonly visibleIdsByPeerId = new Map<string, Set<string>>();
+  /** Read on first use. */
+  private storedUsageById: Map<string, StoredUsage> | null = null;
+  private lastSortOrder: number;
   private isDisposed = false;
 
   private readonly owner: BatchOwner = {
-    readPage: (batch, pageIndex) =>
-      (this.isDisposed ? null : this.pageTable.get(formatTransferId(batch.id, pageIndex))) ?? [],
+    readPage: (batch, pageIndex) => (this.isDisposed ? [] : this.table.readPage(batch.id, pageIndex)),
     onChanged: (batch) => this.markChanged(batch),
     onStarted: this.startEvents.emit,
     onSettled: this.settleEvents.emit,
   };
 
   constructor(storage: Storage, logger: Logger) {
-    this.storage = storage;
+    this.table = new BatchTable(storage);
+    this.writer = new BatchWriter(this.table, logger);
     this.logger = logger;
-    this.batchTable = createRecordTable(storage, "transfer_batches", batchRecordSchema);
-    this.pageTable = createRecordTable(storage, "transfer_pages", pageSchema);
-    const records = [...this.batchTable.getAll()].sort(([, a], [, b]) => a.createdAt - b.createdAt);
-    for (const [id, record] of records) this.register(id, record);
+    this.lastSortOrder = this.table.getLastSortOrder();
+    for (const batchId of this.table.listIdsToRecover()) {
+      const batch = this.getBatch(batchId);
+      // The app was killed while it stored this selection, which is before any of it was offered.
+      if (batch && hasUnsavedFiles(batch.record)) this.deleteBatch(batch);
+    }
   }
 
-  /** Oldest first. */
-  listBatches(): BatchModel[] {
+  /** Includes every attachment, and every batch that is running, is interrupted or has temporary sources. */
+  listLoadedBatches(): BatchModel[] {
     return [...this.batchesById.values()];
   }
 
+  /** Newest first. */
+  listVisibleIds(peerId: string): string[] {
+    return [...this.getVisibleIds(peerId)].reverse();
+  }
+
+  /** By batch id, for the batches that hold received files. */
+  getUsage(): Map<string, StoredUsage> {
+    if (!this.isDisposed) this.storedUsageById ??= this.table.readUsage();
+    const usageById = new Map(this.storedUsageById);
+    for (const { id, totals } of this.batchesById.values()) {
+      if (totals.storedCount > 0) usageById.set(id, totals);
+      else usageById.delete(id);
+    }
+    for (const batchId of this.ignoredIds) usageById.delete(batchId);
+    return usageById;
+  }
+
   getBatch(batchId: string): BatchModel | undefined {
-    return this.batchesById.get(batchId);
+    return this.batchesById.get(batchId) ?? this.loadBatch(batchId);
+  }
+
+  findLoadedBatch(peerId: string, direction: Direction, wireId: string): BatchModel | undefined {
+    return this.batchesByWireKey.get(getWireKey(peerId, direction, wireId));
   }
 
   findBatch(peerId: string, direction: Direction, wireId: string): BatchModel | undefined {
-    return this.batchesByWireKey.get(getWireKey(peerId, direction, wireId));
+    const loadedBatch = this.findLoadedBatch(peerId, direction, wireId);
+    if (loadedBatch || this.isDisposed) return loadedBatch;
+    return this.table.findIds(peerId, direction, wireId).flatMap((id) => this.loadBatch(id) ?? [])[0];
   }
 
   findTransfer(transferId: string): { batch: BatchModel; file: FileRecord } | undefined {
@@ -88,9 +102,21 @@ export class BatchRegistry {
     return batch && file ? { batch, file } : undefined;
   }
 
+  /** For an action that may list the files of `batch`. Actions on one batch run in the order of the calls. */
+  runWhenLoaded(batch: BatchModel | undefined, action: () => void): void {
+    if (!batch?.needsLoading) return action();
+    batch
+      .loadFiles()
+      .then(() => {
+        if (!this.isDisposed) action();
+      })
+      .catch((error) => this.logger.warn(`An action on batch ${batch.id} failed: ${getErrorMessage(error)}`));
+  }
+
   createBatch(newBatch: NewBatch): BatchModel {
     const batch = this.register(createId(), {
       ...newBatch,
+      sortOrder: ++this.lastSortOrder,
       createdAt: Date.now(),
       updatedAt: Date.now(),
       isAccepted: false,
@@ -106,35 +132,32 @@ export class BatchRegistry {
     return batch;
   }
 
-  /** If the rows cannot be deleted now, as on a full disk, a later save deletes them. */
   deleteBatch(batch: BatchModel): void {
     if (this.isDisposed || !this.batchesById.has(batch.id)) return;
     const { peerId, direction, wireId } = batch.record;
     this.batchesById.delete(batch.id);
     this.batchesByWireKey.delete(getWireKey(peerId, direction, wireId));
-    this.dirtyBatches.delete(batch);
-    if (isStored(batch)) this.addPendingWrite(() => this.deleteRows(batch));
+    if (isStored(batch)) {
+      this.getVisibleIds(peerId).delete(batch.id);
+      this.ignoredIds.add(batch.id);
+      this.writer.deleteBatch(batch, () => {
+        this.storedUsageById?.delete(batch.id);
+        this.ignoredIds.delete(batch.id);
+      });
+    }
     this.changeEvents.emit();
   }
 
-  /** Throws if the records cannot be stored. */
-  saveFiles(batch: BatchModel, files: readonly FileRecord[]): void {
-    this.savePages(batch, batch.listPagesOf(files));
-  }
-
-  /** Calls `onSaved` once the records are stored: at once, or after a full disk has room again. */
-  saveFilesOrDefer(batch: BatchModel, files: readonly FileRecord[], onSaved?: () => void): void {
-    this.addPendingWrite(() => {
-      if (!this.batchesById.has(batch.id)) return;
-      this.saveFiles(batch, files);
-      onSaved?.();
-    });
-  }
-
   dispose(): void {
-    this.saveChanges(Infinity);
-    if (this.saveTimer) clearTimeout(this.saveTimer);
+    this.writer.dispose();
     this.isDisposed = true;
+  }
+
+  private loadBatch(batchId: string): BatchModel | undefined {
+    if (this.isDisposed || this.ignoredIds.has(batchId)) return undefined;
+    const record = this.table.readBatch(batchId);
+    if (record === "unreadable") this.ignoredIds.add(batchId);
+    return typeof record === "object" ? this.register(batchId, record) : undefined;
   }
 
   private register(id: string, record: BatchRecord): BatchModel {
@@ -144,81 +167,22 @@ export class BatchRegistry {
     return batch;
   }
 
+  private getVisibleIds(peerId: string): Set<string> {
+    const visibleIds =
+      this.visibleIdsByPeerId.get(peerId) ??
+      new Set(this.isDisposed ? [] : this.table.listVisibleIds(peerId));
+    this.visibleIdsByPeerId.set(peerId, visibleIds);
+    return visibleIds;
+  }
+
   private markChanged(batch: BatchModel): void {
     if (this.isDisposed || !this.batchesById.has(batch.id)) return;
+    if (isStored(batch)) {
+      const visibleIds = this.getVisibleIds(batch.record.peerId);
+      if (batch.record.isHidden) visibleIds.delete(batch.id);
+      else visibleIds.add(batch.id);
+      this.writer.markDirty(batch);
+    }
     this.changeEvents.emit();
-    if (!isStored(batch)) return;
-    this.dirtyBatches.add(batch);
-    this.scheduleSave(SAVE_DELAY_MS);
-  }
-
-  private scheduleSave(delayMs: number): void {
-    this.saveTimer ??= setTimeout(() => {
-      this.saveTimer = null;
-      const isSaved = this.saveChanges(MAX_PAGES_PER_SAVE);
-      if (!isSaved) this.scheduleSave(RETRY_SAVE_DELAY_MS);
-      else if (this.dirtyBatches.size > 0) this.scheduleSave(BACKLOG_SAVE_DELAY_MS);
-    }, delayMs);
-  }
-
-  private saveChanges(maxPagesPerBatch: number): boolean {
-    return this.trySaving(() => {
-      this.runPendingWrites();
-      for (const batch of this.dirtyBatches) {
-        this.savePages(batch, [...batch.dirtyPages].slice(0, maxPagesPerBatch));
-      }
-    });
-  }
-
-  private addPendingWrite(write: () => void): void {
-    this.pendingWrites.add(write);
-    if (!this.trySaving(() => this.runPendingWrites())) this.scheduleSave(RETRY_SAVE_DELAY_MS);
-  }
-
-  private runPendingWrites(): void {
-    for (const write of this.pendingWrites) {
-      write();
-      this.pendingWrites.delete(write);
-    }
-  }
-
-  private deleteRows(batch: BatchModel): void {
-    this.storage.runInTransaction(() => {
-      this.batchTable.delete(batch.id);
-      for (let index = 0; index < batch.pageCount; index++) {
-        this.pageTable.delete(formatTransferId(batch.id, index));
-      }
-    });
-  }
-
-  private trySaving(save: () => void): boolean {
-    try {
-      save();
-      return true;
-    } catch (error) {
-      this.logger.warn(`Saving transfer records failed: ${getErrorMessage(error)}`);
-      return false;
-    }
-  }
-
-  private savePages(batch: BatchModel, pages: readonly Page[]): void {
-    const storedTotals = { ...batch.record.storedTotals };
-    const pageTotals = new Map(pages.map((page) => [page, sumFiles(page.files.values())]));
-    for (const [page, totals] of pageTotals) replaceTotals(storedTotals, page.storedTotals, totals);
-    const changes = { storedTotals, updatedAt: batch.isRunning ? Date.now() : batch.record.updatedAt };
-
-    this.storage.runInTransaction(() => {
-      for (const page of pages) {
-        this.pageTable.put(formatTransferId(batch.id, page.index), [...page.files.values()]);
-      }
-      this.batchTable.put(batch.id, { ...batch.record, ...changes });
-    });
-
-    Object.assign(batch.record, changes);
-    for (const [page, totals] of pageTotals) {
-      page.storedTotals = totals;
-      batch.dirtyPages.delete(page);
-    }
-    if (batch.dirtyPages.size === 0) this.dirtyBatches.delete(batch);
   }
 }

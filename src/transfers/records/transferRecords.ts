@@ -63,6 +63,8 @@ export const batchRecordSchema = z.object({
     directoryName: z.string().nullable(),
     isAllMedia: z.boolean(),
   }),
+  /** Increases with each batch, whatever the clock does. */
+  sortOrder: z.number(),
   createdAt: z.number(),
   updatedAt: z.number(),
   isAccepted: z.boolean(),

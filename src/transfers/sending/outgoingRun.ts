@@ -152,8 +152,9 @@ export class OutgoingRun {
   private releaseTemporarySources(files: readonly FileRecord[]): void {
     const { registry, sources } = this.options;
     if (files.length === 0) return;
-    registry.saveFilesOrDefer(this.batch, files, () => {
+    registry.writer.saveFilesOrDefer(this.batch, files, () => {
       for (const file of files) sources.releaseFile(this.batch, file);
+      if (this.batch.isComplete) this.batch.updateRecord({ hasTemporarySources: false });
     });
   }
 
@@ -178,7 +179,7 @@ export class OutgoingRun {
     if (this.isPreparing) return;
     this.isPreparing = true;
     for (let files = this.takePendingFiles(); files.length > 0; files = this.takePendingFiles()) {
-      await Promise.all(files.map((file) => this.hashFile(file)));
+      await Promise.all([this.batch.selectionSaved, ...files.map((file) => this.hashFile(file))]);
       this.announceFiles(files.filter((file) => file.state === "preparing"));
     }
     this.isPreparing = false;

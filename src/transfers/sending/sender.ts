@@ -35,7 +35,7 @@ export class Sender {
 
   /** Counts the references of unfinished files, and deletes every other temporary source. */
   restoreTemporarySources(): void {
-    const batches = this.registry.listBatches().filter((batch) => batch.record.hasTemporarySources);
+    const batches = this.registry.listLoadedBatches().filter((batch) => batch.record.hasTemporarySources);
     for (const batch of batches) {
       for (const file of batch.listFiles()) this.sources.retain(file.source);
     }
@@ -77,8 +77,10 @@ export class Sender {
       });
     });
 
+    const { writer } = this.registry;
     // A temporary source may be the only copy, and start-up deletes those that have no record.
-    if (batch.record.hasTemporarySources) this.registry.saveFilesOrDefer(batch, batch.listFiles());
+    if (batch.record.hasTemporarySources) writer.saveFilesOrDefer(batch, batch.listFiles());
+    else if (!batch.record.isAttachment) batch.selectionSaved = writer.saveInSteps(batch);
 
     const session = this.context.sessions.getSession(peerId);
     if (session) {
@@ -99,9 +101,6 @@ export class Sender {
       files.filter((file) => file.stopReason !== "sourceChanged"),
     );
     this.sendChangedFiles(batch, changedFiles);
-    // A kill during the background save of a large batch loses its last records.
-    const hasLostRecords = batch.totals.listedCount < batch.record.summary.fileCount;
-    if (hasLostRecords && !batch.isRunning) batch.settle("sourceMissing");
   }
 
   /** The caller retries the file afterwards. */
@@ -131,7 +130,7 @@ export class Sender {
   }
 
   removeBatch(batch: BatchModel): void {
-    this.cancelBatch(batch);
+    this.runs.get(batch)?.rejectBatch("cancelledLocally");
     this.releaseSources(batch);
     this.registry.deleteBatch(batch);
   }
@@ -168,7 +167,7 @@ export class Sender {
   }
 
   private findRun(session: Session, wireId: string): OutgoingRun | undefined {
-    const batch = this.registry.findBatch(session.peerId, "out", wireId);
+    const batch = this.registry.findLoadedBatch(session.peerId, "out", wireId);
     return batch && this.runs.get(batch);
   }
 

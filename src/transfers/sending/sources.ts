@@ -49,7 +49,8 @@ export class Sources {
   /** Call it once every stored batch has retained its sources. */
   deleteUnreferencedFiles(): void {
     const { fileSystem } = this.platform;
-    if (!fileSystem.exists(this.temporaryDirectory)) return;
+    // Created at start-up, because a disk that fills later allows a move but no new directory.
+    fileSystem.createDirectory(this.temporaryDirectory);
     for (const { name } of fileSystem.listDirectory(this.temporaryDirectory)) {
       const uri = fileSystem.joinPath(this.temporaryDirectory, name);
       if (!this.referenceCounts.has(this.createSource({ uri, isTemporary: true }).path))

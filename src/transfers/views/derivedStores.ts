@@ -5,8 +5,9 @@ const PUBLISH_INTERVAL_MS = 250;
 function isShallowEqual(first: object | null, second: object | null): boolean {
   if (first === second) return true;
   if (!first || !second) return false;
-  // A list of 100,000 ids that has grown is told apart without reading it.
-  if (Array.isArray(first) && Array.isArray(second) && first.length !== second.length) return false;
+  if (Array.isArray(first) && Array.isArray(second)) {
+    return first.length === second.length && first.every((item, index) => item === second[index]);
+  }
   const entries = Object.entries(first);
   return (
     entries.length === Object.keys(second).length &&

@@ -30,7 +30,8 @@ function estimateTime(
 }
 
 export function isInterrupted(batch: BatchModel): boolean {
-  return !batch.isRunning && !batch.record.isHidden && batch.record.stopReason === "connectionLost";
+  const { isHidden, stopReason } = batch.record;
+  return !batch.isRunning && !batch.isComplete && !isHidden && stopReason === "connectionLost";
 }
 
 function getBatchState(batch: BatchModel): TransferState {
@@ -55,13 +56,7 @@ export class TransferViews {
 
   readonly createFamily = this.stores.createFamily.bind(this.stores);
 
-  readonly getBatchIds = this.createFamily((peerId) =>
-    this.options.registry
-      .listBatches()
-      .filter(({ record }) => record.peerId === peerId && !record.isHidden)
-      .map((batch) => batch.id)
-      .reverse(),
-  );
+  readonly getBatchIds = this.createFamily((peerId) => this.options.registry.listVisibleIds(peerId));
 
   readonly getBatch = this.createFamily((batchId) => {
     const batch = this.options.registry.getBatch(batchId);
@@ -82,10 +77,10 @@ export class TransferViews {
   readonly activity = this.stores.createStore(() => this.describeActivity(null));
 
   readonly storageUsage = this.stores.createStore(() => {
-    const batches = this.options.registry.listBatches();
+    const usages = [...this.options.registry.getUsage().values()];
     return {
-      fileCount: sumBy(batches, ({ totals }) => totals.storedCount),
-      totalBytes: sumBy(batches, ({ totals }) => totals.storedBytes),
+      fileCount: sumBy(usages, ({ storedCount }) => storedCount),
+      totalBytes: sumBy(usages, ({ storedBytes }) => storedBytes),
     };
   });
 
@@ -181,7 +176,7 @@ export class TransferViews {
   /** `peerId` is null for all peers. */
   private describeActivity(peerId: string | null): TransferActivity {
     const isIncluded = (item: { peerId: string }): boolean => peerId === null || item.peerId === peerId;
-    const batches = this.options.registry.listBatches().filter(({ record }) => isIncluded(record));
+    const batches = this.options.registry.listLoadedBatches().filter(({ record }) => isIncluded(record));
     const runningBatches = batches.filter((batch) => batch.isRunning && !batch.record.isAttachment);
     const countUnfinishedFiles = (direction: Batch["direction"]): number =>
       sumBy(
