@@ -21,7 +21,7 @@ import { Text } from "../../ui/Text";
 import { SPACING, THEMES } from "../../ui/theme";
 import { showToast } from "../../ui/toastStore";
 import { useAction } from "../../ui/useAction";
-import { useBackButton } from "../../ui/useBackButton";
+import { useModal } from "../../ui/useModal";
 import { useServices } from "../../ui/useServices";
 import { ThemeContext } from "../../ui/useTheme";
 import { useFilePlayer } from "./InlineVideo";
@@ -29,6 +29,8 @@ import { MEDIA_COLORS } from "./mediaColors";
 import { useChatContext, type LightboxItem } from "./useChatContext";
 import { useLightboxNavigation } from "./useLightboxNavigation";
 import { ZoomablePhoto } from "./ZoomablePhoto";
+
+const MAX_TITLE_FONT_SCALE = 1.4;
 
 interface LightboxProps {
   initialItem: LightboxItem;
@@ -48,7 +50,7 @@ export function Lightbox({ initialItem, onClose }: LightboxProps): ReactNode {
   const [openedAt] = useState(Date.now);
   const backdropOpacity = useSharedValue(1);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: backdropOpacity.get() }));
-  useBackButton(true, onClose);
+  const isTopmost = useModal(true, onClose);
 
   async function saveToGallery(fileUri: FileUri): Promise<void> {
     if (!(await gallery.requestPermission())) return setIsGalleryDenied(true);
@@ -63,7 +65,13 @@ export function Lightbox({ initialItem, onClose }: LightboxProps): ReactNode {
       <Portal>
         {/* The portal host matches its children by position unless they have a key. */}
         <ThemeContext key={lightboxId} value={THEMES.dark}>
-          <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={styles.lightbox}>
+          <View
+            role="dialog"
+            aria-hidden={!isTopmost}
+            aria-modal={isTopmost}
+            onAccessibilityEscape={onClose}
+            style={styles.lightbox}
+          >
             <StatusBar style="light" />
             <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]} />
             {content.kind === "photo" && (
@@ -80,10 +88,10 @@ export function Lightbox({ initialItem, onClose }: LightboxProps): ReactNode {
             <Animated.View style={[styles.bar, { paddingTop: insets.top + SPACING.sm }, fadeStyle]}>
               <IconButton icon={XIcon} label={t("common.close")} onPress={onClose} />
               <View style={styles.title}>
-                <Text variant="row" numberOfLines={1}>
+                <Text variant="row" numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
                   {direction === "out" ? t("chat.media.sender") : peer.displayName}
                 </Text>
-                <Text variant="caption" numberOfLines={1}>
+                <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
                   {t("chat.media.sentAt", {
                     day: formatDay(createdAt, openedAt),
                     time: formatTime(createdAt),
