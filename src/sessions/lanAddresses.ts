@@ -27,7 +27,7 @@ function isInSubnet(address: string, subnetAddress: string, prefixLength: number
   return Math.floor(value / subnetSize) === Math.floor(subnetValue / subnetSize);
 }
 
-export function isPrivateAddress(address: string): boolean {
+function isPrivateAddress(address: string): boolean {
   return LOCAL_RANGES.some(([subnetAddress, prefixLength]) =>
     isInSubnet(address, subnetAddress, prefixLength),
   );

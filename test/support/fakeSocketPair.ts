@@ -105,7 +105,7 @@ export class FakeSocket implements TlsSocket {
   }
 }
 
-export function createFakeSocketPair(firstAddress: string, secondAddress: string) {
+function createFakeSocketPair(firstAddress: string, secondAddress: string) {
   const first = new FakeSocket(firstAddress, secondAddress);
   const second = new FakeSocket(secondAddress, firstAddress);
   first.remoteSocket = second;
