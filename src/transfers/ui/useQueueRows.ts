@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useMemo, useState } from "react";
 
 import { createStore } from "../../common/store";
@@ -29,8 +30,14 @@ export function useQueueRows(peerId: string): QueueRows {
 
   const expandedBatchId = chosenBatchId === undefined ? getDefaultBatchId() : chosenBatchId;
   const startIndex = expandedBatchId === null ? 0 : batchIds.indexOf(expandedBatchId) + 1;
-  const transferIds = useStore(
+  const allTransferIds = useStore(
     expandedBatchId !== null && startIndex > 0 ? transfers.getTransferIds(expandedBatchId) : NO_IDS,
+  );
+  // If a covered screen is hidden, its rows measure zero and FlashList mounts every one of them.
+  const isFocused = useIsFocused();
+  const transferIds = useMemo(
+    () => (isFocused ? allTransferIds : allTransferIds.slice(0, MAX_AUTO_EXPANDED_FILE_COUNT)),
+    [isFocused, allTransferIds],
   );
   const rowIds = useMemo(
     () => batchIds.slice(0, startIndex).concat(transferIds, batchIds.slice(startIndex)),
