@@ -1,10 +1,13 @@
-import { getErrorMessage } from "../../src/common/logger";
 import { parseCommandLine, USAGE, type ReceiveOptions, type SendOptions } from "./commandLine";
 import { runReceiveCommand } from "./receiveCommand";
 import { runSendCommand } from "./sendCommand";
 
 const EXIT_FAILURE = 1;
 const EXIT_USAGE = 2;
+
+function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
 
 async function runCommandLine(args: string[]): Promise<void> {
   if (args.includes("--help")) return console.log(USAGE);

@@ -1,4 +1,4 @@
-import { getErrorMessage } from "../common/logger";
+import { getErrorCode } from "../common/logger";
 import { i18n } from "../i18n/i18n";
 import type { SystemCallEndCause } from "../platform/systemCalls";
 import type { ServiceContext } from "../sessions/serviceContext";
@@ -63,7 +63,7 @@ export function createCallAlerts({ platform, peers }: ServiceContext): CallAlert
     const isShown = await systemCalls
       .startCall({ callId: call.id, direction: call.direction, peerName: getPeerName(call) })
       .catch((error: unknown) => {
-        logger.warn(`Reporting call ${call.id} to the system failed: ${getErrorMessage(error)}`);
+        logger.warn(`Reporting call ${call.id} to the system failed: ${getErrorCode(error)}`);
         return false;
       });
     if (call.id !== ringingCallId) return;

@@ -1,4 +1,4 @@
-import { getErrorMessage } from "../common/logger";
+import { getErrorCode } from "../common/logger";
 import { createStore, type ReadableStore, type Store } from "../common/store";
 import type { ServiceContext } from "../sessions/serviceContext";
 import { createCallRepository, MAX_RECENT_CALLS_PER_PEER } from "./callRepository";
@@ -25,7 +25,7 @@ export function createCallHistory({ storage, platform }: ServiceContext): CallHi
     try {
       repository.saveCall(call);
     } catch (error) {
-      platform.logger.warn(`Storing call ${call.id} failed: ${getErrorMessage(error)}`);
+      platform.logger.warn(`Storing call ${call.id} failed: ${getErrorCode(error)}`);
     }
   }
 

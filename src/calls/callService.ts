@@ -1,7 +1,7 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { createId } from "../common/createId";
-import { getErrorMessage } from "../common/logger";
+import { getErrorCode } from "../common/logger";
 import { createStore } from "../common/store";
 import type { SystemCallAvailability, SystemCallEvent } from "../platform/systemCalls";
 import { callSignalFrame, type CallSignal } from "../protocol/callFrames";
@@ -31,7 +31,7 @@ export function createCallService(context: ServiceContext): CallService {
   let isDisposed = false;
 
   function logFailure(error: unknown): void {
-    logger.warn(`Call operation failed: ${getErrorMessage(error)}`);
+    logger.warn(`Call operation failed: ${getErrorCode(error)}`);
   }
 
   async function refreshAvailability(): Promise<void> {

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import type { ReadableStore } from "../common/store";
 import type { SystemCallAvailability } from "../platform/systemCalls";

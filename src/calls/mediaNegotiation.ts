@@ -1,4 +1,4 @@
-import { getErrorMessage, type Logger } from "../common/logger";
+import { getErrorCode, type Logger } from "../common/logger";
 import type { CallMedia, MediaConnection, MediaState } from "../platform/callMedia";
 import type { MediaSignal } from "../protocol/callFrames";
 import { filterSdp, isAllowedCandidate } from "./candidateFilter";
@@ -72,7 +72,7 @@ export class MediaNegotiation {
         onStateChange,
       });
     } catch (error) {
-      logger.warn(`Opening the microphone failed: ${getErrorMessage(error)}`);
+      logger.warn(`Opening the microphone failed: ${getErrorCode(error)}`);
       this.options.onMicrophoneFailure();
       return;
     }

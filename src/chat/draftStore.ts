@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { createId } from "../common/createId";
 import { MAX_ATTACHMENT_BYTES } from "../common/limits";

@@ -1,8 +1,8 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import type { Unsubscribe } from "../common/emitter";
 import { MESSAGE_ACK_TIMEOUT_MS } from "../common/limits";
-import { getErrorMessage } from "../common/logger";
+import { getErrorCode } from "../common/logger";
 import {
   attachmentRequestFrame,
   messageAckFrame,
@@ -58,7 +58,7 @@ export function startIncomingDelivery(
     try {
       message = repository.insertMessage({ key, status, content, isRead });
     } catch (error) {
-      logger.warn(`Storing message ${id} failed: ${getErrorMessage(error)}`);
+      logger.warn(`Storing message ${id} failed: ${getErrorCode(error)}`);
       session.send(messageRejectFrame, id, { reason: "storageFull" });
       return null;
     }

@@ -1,5 +1,5 @@
 import { createEmitter } from "../common/emitter";
-import { getErrorMessage, type Logger } from "../common/logger";
+import { getErrorCode, type Logger } from "../common/logger";
 import { createStore } from "../common/store";
 import type { Message, MessageFailure, MessageStatus } from "./chatTypes";
 import type { MessageRepository } from "./messageRepository";
@@ -42,7 +42,7 @@ export class MessageHistory {
     try {
       this.repository.updateStatus(updatedMessage);
     } catch (error) {
-      this.logger.warn(`Storing status ${status} of message ${message.id} failed: ${getErrorMessage(error)}`);
+      this.logger.warn(`Storing status ${status} of message ${message.id} failed: ${getErrorCode(error)}`);
     }
     if (this.lastMessages.get().get(message.peerId)?.key === message.key) {
       setMapEntry(this.lastMessages, message.peerId, updatedMessage);
@@ -62,7 +62,7 @@ export class MessageHistory {
       this.repository.markRead(peerId);
       setMapEntry(this.unreadCounts, peerId, undefined);
     } catch (error) {
-      this.logger.warn(`Marking messages of peer ${peerId} as read failed: ${getErrorMessage(error)}`);
+      this.logger.warn(`Marking messages of peer ${peerId} as read failed: ${getErrorCode(error)}`);
     }
   }
 

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { messageContentSchema, type MessageContent } from "../protocol/chatFrames";
 import type { Storage } from "../storage/openStorage";

@@ -3,6 +3,12 @@ export interface Logger {
   warn(message: string): void;
 }
 
+/** An error's message can quote a path or a name, so logs get only its code or class. */
+export function getErrorCode(error: unknown): string {
+  if (!(error instanceof Error)) return "unknown error";
+  return "code" in error ? String(error.code) : error.name;
+}
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }

@@ -1,4 +1,5 @@
 import type { Unsubscribe } from "../common/emitter";
+import { getErrorCode } from "../common/logger";
 import type { ResolvedService } from "../platform/serviceDiscovery";
 import { formatEndpoint } from "../sessions/formatEndpoint";
 import type { ServiceContext } from "../sessions/serviceContext";
@@ -42,7 +43,7 @@ export class DeviceBrowser {
         this.onChange();
       },
       onError: (error) => {
-        logger.warn(`Browsing failed: ${error.message}`);
+        logger.warn(`Browsing failed: ${getErrorCode(error)}`);
         this.hasFailed = true;
       },
     });

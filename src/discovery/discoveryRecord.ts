@@ -1,6 +1,6 @@
 import { utf8ToBytes } from "@noble/hashes/utils.js";
 import { splitGraphemes } from "unicode-segmenter/grapheme";
-import { z } from "zod";
+import * as z from "zod";
 
 import { createId } from "../common/createId";
 import { sanitizePeerName } from "../common/names";

@@ -1,7 +1,7 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import type { Unsubscribe } from "../common/emitter";
-import { getErrorMessage } from "../common/logger";
+import { getErrorCode } from "../common/logger";
 import { createStore, type ReadableStore } from "../common/store";
 import type { PermissionStatus } from "../platform/permissions";
 import type { Endpoint } from "../platform/sockets";
@@ -108,7 +108,7 @@ export function createDiscoveryService(context: ServiceContext): DiscoveryServic
         previousStatus === null ? currentStatus === "denied" : currentStatus !== previousStatus;
       if (hasChanged) restartDiscovery();
     } catch (error) {
-      platform.logger.warn(`Checking the localNetwork permission failed: ${getErrorMessage(error)}`);
+      platform.logger.warn(`Checking the localNetwork permission failed: ${getErrorCode(error)}`);
     }
   }
 

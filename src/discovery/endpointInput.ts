@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { DEFAULT_PORT } from "../common/limits";
 import type { LanInterface } from "../platform/lanMonitor";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { compareNames } from "../common/compareNames";
 import type { PeerService } from "../peers/peerService";

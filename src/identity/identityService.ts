@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { MAX_DISPLAY_NAME_LENGTH } from "../common/limits";
 import { normalizeName, validateName } from "../common/names";

@@ -1,7 +1,7 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { createEmitter, type Subscribe } from "../common/emitter";
-import { getErrorMessage } from "../common/logger";
+import { getErrorCode } from "../common/logger";
 import { createStore, type ReadableStore } from "../common/store";
 import type { PermissionStatus } from "../platform/permissions";
 import type { ServiceContext } from "../sessions/serviceContext";
@@ -38,7 +38,7 @@ export function createInvitationSetting({
   }
 
   function logFailure(error: unknown): void {
-    logger.warn(`Updating the invitation setting failed: ${getErrorMessage(error)}`);
+    logger.warn(`Updating the invitation setting failed: ${getErrorCode(error)}`);
   }
 
   async function readNotificationStatus(): Promise<void> {

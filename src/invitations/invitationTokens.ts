@@ -1,7 +1,7 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import type { Unsubscribe } from "../common/emitter";
-import { getErrorMessage } from "../common/logger";
+import { getErrorCode } from "../common/logger";
 import type { Peer } from "../peers/peer";
 import { fingerprintSchema } from "../protocol/fingerprint";
 import { invitationTokenSchema, profileFrame } from "../protocol/sessionFrames";
@@ -77,7 +77,7 @@ export class InvitationTokens {
     }
     for (const session of sessions.active.get().values()) {
       this.sendToken(session).catch((error: unknown) =>
-        platform.logger.warn(`Issuing a token in session ${session.id} failed: ${getErrorMessage(error)}`),
+        platform.logger.warn(`Issuing a token in session ${session.id} failed: ${getErrorCode(error)}`),
       );
     }
   }

@@ -1,7 +1,7 @@
 import { AppRegistry, Platform } from "react-native";
 
 import { backgroundExecutionModule, HEADLESS_TASK_KEY } from "../../modules/background-execution";
-import { getErrorMessage, type Logger } from "../common/logger";
+import { getErrorCode, type Logger } from "../common/logger";
 import { i18n } from "../i18n/i18n";
 import type { BackgroundExecution, BackgroundTask, ForegroundService } from "../platform/backgroundExecution";
 
@@ -38,6 +38,6 @@ function createBackgroundTask(logFailure: FailureHandler): BackgroundTask {
 
 export function createNativeBackgroundExecution(logger: Logger): BackgroundExecution {
   const logFailure: FailureHandler = (error) =>
-    logger.warn(`Background execution failed: ${getErrorMessage(error)}`);
+    logger.warn(`Background execution failed: ${getErrorCode(error)}`);
   return Platform.OS === "android" ? createForegroundService(logFailure) : createBackgroundTask(logFailure);
 }

@@ -30,5 +30,5 @@ it("logs a rejection for a missing Activity", async () => {
 
   createNativeKeepAwake(logger).setEnabled(true);
 
-  await waitFor(() => expect(logger.warn).toHaveBeenCalledWith("Keep-awake failed: No Activity"));
+  await waitFor(() => expect(logger.warn).toHaveBeenCalledWith("Keep-awake failed: Error"));
 });

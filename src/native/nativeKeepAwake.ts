@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
-import { getErrorMessage, type Logger } from "../common/logger";
+import { getErrorCode, type Logger } from "../common/logger";
 import type { KeepAwake } from "../platform/backgroundExecution";
 
 const TAG = "transfers";
@@ -10,7 +10,7 @@ export function createNativeKeepAwake(logger: Logger): KeepAwake {
     setEnabled(isEnabled) {
       // Both reject on Android while no Activity exists.
       const change = isEnabled ? activateKeepAwakeAsync(TAG) : deactivateKeepAwake(TAG);
-      change.catch((error: unknown) => logger.warn(`Keep-awake failed: ${getErrorMessage(error)}`));
+      change.catch((error: unknown) => logger.warn(`Keep-awake failed: ${getErrorCode(error)}`));
     },
   };
 }

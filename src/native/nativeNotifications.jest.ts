@@ -108,7 +108,7 @@ it("logs a failed presentation and continues with the next", async () => {
   notifications.show(MESSAGE);
 
   await waitFor(() => expect(library.scheduleNotificationAsync).toHaveBeenCalledTimes(2));
-  expect(logger.warn.mock.calls).toEqual([["Notification failed: Not authorized"]]);
+  expect(logger.warn.mock.calls).toEqual([["Notification failed: Error"]]);
 });
 
 it("reports a tap while the app runs", () => {

@@ -9,10 +9,10 @@ import {
   type NotificationResponse,
 } from "expo-notifications";
 import { Platform } from "react-native";
-import { z } from "zod";
+import * as z from "zod";
 
 import { backgroundExecutionModule } from "../../modules/background-execution";
-import { getErrorMessage, type Logger } from "../common/logger";
+import { getErrorCode, type Logger } from "../common/logger";
 import { i18n } from "../i18n/i18n";
 import {
   NOTIFICATION_KINDS,
@@ -59,7 +59,7 @@ export function createNativeNotifications(logger: Logger): Notifications {
   function enqueueOperation(operation: () => Promise<void>): void {
     lastOperation = lastOperation
       .then(operation)
-      .catch((error: unknown) => logger.warn(`Notification failed: ${getErrorMessage(error)}`));
+      .catch((error: unknown) => logger.warn(`Notification failed: ${getErrorCode(error)}`));
   }
 
   return {

@@ -38,6 +38,6 @@ describe("nativeSystem", () => {
 
     nativeHaptics.play("impact");
 
-    expect(await waitUntil(() => warn.mock.lastCall)).toEqual(["Haptic feedback failed: no vibrator"]);
+    expect(await waitUntil(() => warn.mock.lastCall)).toEqual(["Haptic feedback failed: Error"]);
   });
 });

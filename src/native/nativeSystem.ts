@@ -3,7 +3,7 @@ import * as ExpoHaptics from "expo-haptics";
 import { getLocales } from "expo-localization";
 import { AppState } from "react-native";
 
-import { getErrorMessage, type Logger } from "../common/logger";
+import { getErrorCode, type Logger } from "../common/logger";
 import { createStore } from "../common/store";
 import type { AppStateMonitor, Haptics, SystemInfo } from "../platform/system";
 
@@ -38,6 +38,6 @@ export const nativeHaptics: Haptics = {
       feedback === "success"
         ? ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Success)
         : ExpoHaptics.impactAsync(ExpoHaptics.ImpactFeedbackStyle.Light);
-    playback.catch((error) => nativeLogger.warn(`Haptic feedback failed: ${getErrorMessage(error)}`));
+    playback.catch((error) => nativeLogger.warn(`Haptic feedback failed: ${getErrorCode(error)}`));
   },
 };

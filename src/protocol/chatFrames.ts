@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { MAX_ATTACHMENT_BYTES, MAX_MESSAGE_LENGTH, MAX_VOICE_NOTE_MS } from "../common/limits";
 import { countCharacters } from "../common/names";

@@ -1,5 +1,5 @@
 import { concatBytes } from "@noble/hashes/utils.js";
-import { z } from "zod";
+import * as z from "zod";
 
 import { decodeJson } from "../common/json";
 import { MAX_FRAME_HEADER_BYTES } from "../common/limits";

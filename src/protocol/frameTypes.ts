@@ -1,4 +1,4 @@
-import { z, type ZodType } from "zod";
+import * as z from "zod";
 
 export const PROTOCOL_VERSION = 1;
 
@@ -31,7 +31,7 @@ export interface Frame {
 export interface FrameDefinition<Payload> {
   type: Exclude<FrameType, "chunk">;
   scope?: "session" | "message" | "transfer";
-  schema: ZodType<Payload>;
+  schema: z.ZodType<Payload>;
 }
 
 export function defineFrame<Payload>(definition: FrameDefinition<Payload>): FrameDefinition<Payload> {

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { createId } from "../common/createId";
 import { MAX_DISPLAY_NAME_LENGTH, MAX_GROUP_NAME_LENGTH } from "../common/limits";

@@ -3,7 +3,7 @@ import { bytesToHex, hexToBytes } from "@noble/hashes/utils.js";
 import { createId } from "../common/createId";
 import { decodeJson, encodeJson } from "../common/json";
 import { HANDSHAKE_TIMEOUT_MS } from "../common/limits";
-import { getErrorMessage, type Logger } from "../common/logger";
+import { getErrorCode, type Logger } from "../common/logger";
 import { sanitizePeerName } from "../common/names";
 import type { ReadableStore } from "../common/store";
 import type { IdentityService } from "../identity/identityService";
@@ -79,7 +79,7 @@ async function runHandshake<Result extends object>(
 ): Promise<Result | HandshakeFailure> {
   const timer = setTimeout(() => connection.close(), HANDSHAKE_TIMEOUT_MS);
   const result = await handshake().catch((error: unknown) => {
-    logger.warn(`Handshake with ${connection.socket.remoteAddress} failed: ${getErrorMessage(error)}`);
+    logger.warn(`Handshake with ${connection.socket.remoteAddress} failed: ${getErrorCode(error)}`);
     return HANDSHAKE_FAILED;
   });
   clearTimeout(timer);

@@ -1,6 +1,6 @@
 import { createEmitter } from "../common/emitter";
 import { MAX_FRAME_PAYLOAD_BYTES, MAX_HANDSHAKE_PAYLOAD_BYTES } from "../common/limits";
-import { getErrorMessage, type Logger } from "../common/logger";
+import { getErrorCode, type Logger } from "../common/logger";
 import type { TlsSocket } from "../platform/sockets";
 import { FrameDecoder } from "../protocol/frameDecoder";
 import type { Frame } from "../protocol/frameTypes";
@@ -84,7 +84,7 @@ export class FrameConnection {
       try {
         this.frameHandler(frame);
       } catch (error) {
-        this.logger.warn(`Handling ${frame.type} frame ${frame.id} failed: ${getErrorMessage(error)}`);
+        this.logger.warn(`Handling ${frame.type} frame ${frame.id} failed: ${getErrorCode(error)}`);
       }
     } else if (this.resolveRead) {
       this.resolveRead(frame);

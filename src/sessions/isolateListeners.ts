@@ -1,5 +1,5 @@
 import type { Subscribe } from "../common/emitter";
-import { getErrorMessage, type Logger } from "../common/logger";
+import { getErrorCode, type Logger } from "../common/logger";
 import type { ReadableStore } from "../common/store";
 
 /** A listener that throws is logged, and interrupts neither the emitting code nor the other listeners. */
@@ -9,7 +9,7 @@ export function isolateListeners<Event>(subscribe: Subscribe<Event>, logger: Log
       try {
         listener(event);
       } catch (error) {
-        logger.warn(`A session listener failed: ${getErrorMessage(error)}`);
+        logger.warn(`A session listener failed: ${getErrorCode(error)}`);
       }
     });
 }

@@ -1,5 +1,5 @@
 import { DEFAULT_PORT, REDIAL_INTERVAL_MS } from "../common/limits";
-import { getErrorMessage } from "../common/logger";
+import { getErrorCode } from "../common/logger";
 import { createStore } from "../common/store";
 import type { ServicePlatform } from "../platform/platform";
 import type { TlsServer, TlsSocket } from "../platform/sockets";
@@ -68,7 +68,7 @@ export class Listener {
   }
 
   private scheduleRestart(error: unknown): void {
-    this.platform.logger.warn(`Listener failed: ${getErrorMessage(error)}`);
+    this.platform.logger.warn(`Listener failed: ${getErrorCode(error)}`);
     clearTimeout(this.retryTimer);
     if (this.isEnabled) this.retryTimer = setTimeout(() => void this.restart(), REDIAL_INTERVAL_MS);
   }

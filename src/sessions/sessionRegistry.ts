@@ -1,6 +1,6 @@
 import { createEmitter, type Unsubscribe } from "../common/emitter";
 import { DEFAULT_PORT, MAX_ACTIVE_SESSIONS } from "../common/limits";
-import { getErrorMessage, type Logger } from "../common/logger";
+import { getErrorCode, type Logger } from "../common/logger";
 import { createStore } from "../common/store";
 import type { DeviceClaim } from "../peers/peer";
 import type { PeerService } from "../peers/peerService";
@@ -124,7 +124,7 @@ export class SessionRegistry {
       store();
       return true;
     } catch (error) {
-      this.logger.warn(`Storing peer ${peerId} failed: ${getErrorMessage(error)}`);
+      this.logger.warn(`Storing peer ${peerId} failed: ${getErrorCode(error)}`);
       return false;
     }
   }

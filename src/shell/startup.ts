@@ -1,4 +1,4 @@
-import { getErrorMessage } from "../common/logger";
+import { getErrorCode } from "../common/logger";
 import { createStore, type ReadableStore } from "../common/store";
 import { i18n } from "../i18n/i18n";
 import { resolveLocale } from "../i18n/resolveLocale";
@@ -36,11 +36,9 @@ export function createStartup(platform: Platform): Startup {
       // Creating the TLS key blocks the JavaScript thread, so it waits for the first render.
       setTimeout(startIfOnboarded, 0);
     } catch (error) {
-      platform.logger.warn(getErrorMessage(error));
-      state.set({
-        status: "failed",
-        failure: error instanceof StartupError ? error.failure : "databaseUnreadable",
-      });
+      const failure = error instanceof StartupError ? error.failure : "databaseUnreadable";
+      platform.logger.warn(`Start-up failed with ${failure}: ${getErrorCode(error)}`);
+      state.set({ status: "failed", failure });
     }
   }
 

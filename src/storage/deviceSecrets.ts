@@ -1,5 +1,5 @@
 import { bytesToHex, hexToBytes, randomBytes } from "@noble/hashes/utils.js";
-import { z } from "zod";
+import * as z from "zod";
 
 import { createId } from "../common/createId";
 import { p256 } from "../common/p256";

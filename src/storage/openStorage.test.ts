@@ -2,7 +2,7 @@ import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node
 import path from "node:path";
 
 import { expect, onTestFinished, test, vi } from "vitest";
-import { z } from "zod";
+import * as z from "zod";
 
 import { createNodePlatform } from "../../dev/peer/createNodePlatform";
 import { createTemporaryDirectory } from "../../test/support/temporaryDirectory";

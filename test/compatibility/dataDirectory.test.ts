@@ -2,7 +2,7 @@ import { cpSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { beforeEach, describe, expect, it } from "vitest";
-import { z } from "zod";
+import * as z from "zod";
 
 import { createNodePlatform } from "../../dev/peer/createNodePlatform";
 import { InvitationTokens } from "../../src/invitations/invitationTokens";

@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { parseArgs } from "node:util";
 
-import { z } from "zod";
+import * as z from "zod";
 
 import { bundleForNode } from "../../dev/bundleForNode.mts";
 import { runFaultSchedule } from "./faultSchedule";

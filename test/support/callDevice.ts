@@ -1,5 +1,5 @@
 import { expect } from "vitest";
-import { z } from "zod";
+import * as z from "zod";
 
 import { createFakeCallMedia } from "../../dev/fakeCallMedia";
 import { createFakeCallTones } from "../../dev/fakeCallTones";

@@ -1,6 +1,6 @@
 import { existsSync, readFileSync, renameSync, writeFileSync } from "node:fs";
 
-import { z } from "zod";
+import * as z from "zod";
 
 import type { PreferenceStore, SecureStore } from "../../../src/platform/keyValueStores";
 

@@ -2,7 +2,7 @@ import { networkInterfaces } from "node:os";
 
 import { Bonjour, type Service } from "bonjour-service";
 
-import { getErrorMessage, type Logger } from "../../../src/common/logger";
+import { getErrorCode, type Logger } from "../../../src/common/logger";
 import { createStore } from "../../../src/common/store";
 import type { LanInterface } from "../../../src/platform/lanMonitor";
 import type { ServicePlatform } from "../../../src/platform/platform";
@@ -39,7 +39,7 @@ function toResolvedService({ name, port, txt, addresses }: Service): ResolvedSer
 function createBonjourDiscovery(logger: Logger): ServiceDiscovery {
   let bonjour: Bonjour | undefined;
   const logError = (error: unknown): void =>
-    logger.warn(`Sending an mDNS response failed: ${getErrorMessage(error)}`);
+    logger.warn(`Sending an mDNS response failed: ${getErrorCode(error)}`);
   // The multicast socket opens on first use, so the send command never opens it.
   const getBonjour = (): Bonjour => (bonjour ??= new Bonjour({}, logError));
   return {

@@ -3,7 +3,7 @@ import { Platform, Vibration } from "react-native";
 
 import ringback from "../../../assets/sounds/ringback.wav";
 import ringtone from "../../../assets/sounds/ringtone.wav";
-import { getErrorMessage, type Logger } from "../../common/logger";
+import { getErrorCode, type Logger } from "../../common/logger";
 import type { CallTone, CallTones } from "../../platform/callTones";
 
 const SOURCES: Record<CallTone, number> = { ringback, ringtone };
@@ -34,9 +34,7 @@ export function createNativeCallTones(logger: Logger): CallTones {
     currentTone = tone;
     if (tone === null) return;
     if (tone === "ringtone") Vibration.vibrate(VIBRATION_PATTERN_MS, true);
-    playTone(tone).catch((error: unknown) =>
-      logger.warn(`Playing ${tone} failed: ${getErrorMessage(error)}`),
-    );
+    playTone(tone).catch((error: unknown) => logger.warn(`Playing ${tone} failed: ${getErrorCode(error)}`));
   }
 
   return {

@@ -5,7 +5,7 @@ import { RTCAudioSession } from "react-native-webrtc";
 
 import { ProximitySensor } from "../../../modules/proximity-sensor";
 import { createEmitter } from "../../common/emitter";
-import { getErrorMessage, type Logger } from "../../common/logger";
+import { getErrorCode, type Logger } from "../../common/logger";
 import type {
   SystemCallAvailability,
   SystemCallDetails,
@@ -53,7 +53,7 @@ export function createNativeSystemCalls(logger: Logger): SystemCalls {
   let currentCall: TrackedCall | null = null;
 
   function logAudioFailure(error: unknown): void {
-    logger.warn(`Changing the call's audio route failed: ${getErrorMessage(error)}`);
+    logger.warn(`Changing the call's audio route failed: ${getErrorCode(error)}`);
   }
 
   function findCall(callId: string | undefined): TrackedCall | null {
@@ -203,7 +203,7 @@ export function createNativeSystemCalls(logger: Logger): SystemCalls {
     },
     setProximitySensorEnabled(isEnabled) {
       ProximitySensor.setEnabled(isEnabled).catch((error: unknown) =>
-        logger.warn(`Setting the proximity sensor to ${isEnabled} failed: ${getErrorMessage(error)}`),
+        logger.warn(`Setting the proximity sensor to ${isEnabled} failed: ${getErrorCode(error)}`),
       );
     },
     resume: (callId) => RNCallKeep.setOnHold(callId, false),

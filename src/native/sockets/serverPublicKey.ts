@@ -1,7 +1,7 @@
 import { equalBytes } from "@noble/ciphers/utils.js";
 import { toByteArray } from "react-native-quick-base64";
 import type TcpSocket from "react-native-tcp-socket";
-import { z } from "zod";
+import * as z from "zod";
 
 import { encodeSpki } from "../../protocol/fingerprint";
 
