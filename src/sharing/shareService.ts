@@ -2,12 +2,13 @@ import { utf8ToBytes } from "@noble/hashes/utils.js";
 
 import { createId } from "../common/createId";
 import { createEmitter, type Subscribe, type Unsubscribe } from "../common/emitter";
+import { getErrorCode } from "../common/logger";
 import { createStore, type ReadableStore } from "../common/store";
 import { i18n } from "../i18n/i18n";
 import type { PickedFile } from "../platform/pickers";
 import type { ServiceContext } from "../sessions/serviceContext";
 import type { ConnectTarget } from "../sessions/sessionTypes";
-import { getErrorCode, tryDelete } from "../transfers/fileErrors";
+import { tryDelete } from "../transfers/fileErrors";
 import type { TransferService } from "../transfers/transferTypes";
 
 export interface ReadyShare {

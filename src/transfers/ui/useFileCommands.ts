@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
+import { getErrorCode } from "../../common/logger";
 import type { SaveOptions } from "../../platform/fileActions";
 import type { FileUri } from "../../platform/fileSystem";
 import { showToast } from "../../ui/toastStore";
 import { useAction } from "../../ui/useAction";
 import { useServices } from "../../ui/useServices";
-import { getErrorCode } from "../fileErrors";
 import type { ReceivedFile } from "../transferTypes";
 import { trackSave } from "./runningSave";
 

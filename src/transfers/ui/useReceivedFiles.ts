@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 import type { Unsubscribe } from "../../common/emitter";
-import { getErrorMessage } from "../../common/logger";
+import { getErrorCode } from "../../common/logger";
 import { useServices } from "../../ui/useServices";
 import type { ReceivedFile, ReceivedFileQuery } from "../transferTypes";
 import { watchReceivedFiles } from "./watchReceivedFiles";
@@ -37,7 +37,7 @@ export function useReceivedFiles({
         {
           onFiles: (files) => setResult({ files, hasFailed: false }),
           onError(error) {
-            platform.logger.warn(`findReceivedFiles failed: ${getErrorMessage(error)}`);
+            platform.logger.warn(`findReceivedFiles failed: ${getErrorCode(error)}`);
             setResult({ files: null, hasFailed: true });
           },
         },
