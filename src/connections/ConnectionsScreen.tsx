@@ -10,6 +10,7 @@ import type { Peer } from "../peers/peer";
 import { NoNetworkBanner } from "../sessions/ui/NoNetworkBanner";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
+import { FindDevicesButton } from "../ui/FindDevicesButton";
 import { PetGroupIllustration } from "../ui/petArt/PetGroupIllustration";
 import { Screen } from "../ui/Screen";
 import { SectionLabel } from "../ui/SectionLabel";
@@ -61,16 +62,11 @@ export function ConnectionsScreen(): ReactNode {
       {items.length === 0 ? (
         <ScrollView contentContainerStyle={[styles.empty, { paddingBottom: reservedHeight }]}>
           <EmptyState
-            illustration={<PetGroupIllustration width={220} />}
+            illustration={<PetGroupIllustration width={200} />}
             title={t("connections.empty.title")}
             message={t("connections.empty.message")}
           >
-            <Button
-              label={t("connections.empty.action")}
-              variant="neutral"
-              size="medium"
-              onPress={() => router.navigate("/")}
-            />
+            <FindDevicesButton />
           </EmptyState>
         </ScrollView>
       ) : (

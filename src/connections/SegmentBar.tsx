@@ -1,6 +1,7 @@
 import SegmentedControl from "@react-native-segmented-control/segmented-control";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform, useWindowDimensions } from "react-native";
 
 import type { SessionSegment } from "../ui/navigation";
 import { FONT_STYLES, MIN_TOUCH_TARGET, RADII } from "../ui/theme";
@@ -9,6 +10,8 @@ import { useStoreSelector } from "../ui/useStore";
 import { createThemedStyles, useTheme } from "../ui/useTheme";
 
 export const SESSION_SEGMENTS: readonly SessionSegment[] = ["chat", "files", "call"];
+
+const MAX_FONT_SCALE = 1.3;
 
 export interface SegmentBarProps {
   peerId: string;
@@ -21,7 +24,10 @@ export function SegmentBar({ peerId, selectedSegment, onSelect }: SegmentBarProp
   const styles = useStyles();
   const { scheme, colors, tones } = useTheme();
   const unreadCount = useStoreSelector(useServices().chat.unreadCounts, (counts) => counts.get(peerId) ?? 0);
-  const font = { ...FONT_STYLES.semiBold, fontSize: 15 };
+  const { fontScale } = useWindowDimensions();
+  // The library has no `maxFontSizeMultiplier`, and its iOS control does not scale.
+  const sizeFactor = Platform.OS === "ios" ? 1 : Math.min(1, MAX_FONT_SCALE / fontScale);
+  const font = { ...FONT_STYLES.semiBold, fontSize: 15 * sizeFactor };
 
   function getLabel(name: SessionSegment): string {
     const segment = t(`connections.session.segments.${name}`);

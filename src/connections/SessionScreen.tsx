@@ -11,6 +11,7 @@ import { ChatSegment } from "../chat/ui/ChatSegment";
 import { SaveDeviceBanner } from "../savedDevices/ui/SaveDeviceBanner";
 import { FilesSegment } from "../transfers/ui/FilesSegment";
 import { EmptyState } from "../ui/EmptyState";
+import { FindDevicesButton } from "../ui/FindDevicesButton";
 import type { SessionSegment } from "../ui/navigation";
 import { PageHeader } from "../ui/PageHeader";
 import { Screen } from "../ui/Screen";
@@ -41,7 +42,9 @@ export function SessionScreen(): ReactNode {
           icon={QuestionIcon}
           title={t("connections.session.unknownTitle")}
           message={t("connections.session.unknownMessage")}
-        />
+        >
+          <FindDevicesButton />
+        </EmptyState>
       </Screen>
     );
   }

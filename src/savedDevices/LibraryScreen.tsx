@@ -1,5 +1,4 @@
 import { FlashList } from "@shopify/flash-list";
-import { router } from "expo-router";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,6 +7,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import type { Peer } from "../peers/peer";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
+import { FindDevicesButton } from "../ui/FindDevicesButton";
 import { PetGroupIllustration } from "../ui/petArt/PetGroupIllustration";
 import { Screen } from "../ui/Screen";
 import { TabHeader } from "../ui/TabHeader";
@@ -52,12 +52,7 @@ export function LibraryScreen(): ReactNode {
       title={t("library.empty.title")}
       message={t("library.empty.message")}
     >
-      <Button
-        label={t("library.empty.action")}
-        variant="neutral"
-        size="medium"
-        onPress={() => router.navigate("/")}
-      />
+      <FindDevicesButton />
     </EmptyState>
   );
   return (

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { addConnectedDevice, clickButton, openPhone } from "./previewBrowser";
+import { addConnectedDevice, clickButton, openPhone, showSession } from "./previewBrowser";
 
 async function openConnections() {
   const page = await openPhone();
@@ -68,4 +68,15 @@ test("the session's menu asks before disconnecting during a call", async () => {
 
   await page.getByRole("heading", { name: "Disconnect Kitchen tablet?" }).waitFor();
   expect(await page.evaluate(() => preview.phone.sessions.active.get().size)).toBe(1);
+});
+
+test("a link to an unknown device leads on to Nearby", async () => {
+  const page = await openPhone();
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await showSession(page, "unknown", "files");
+
+  await clickButton(page, "Find nearby devices");
+
+  await page.getByRole("tab", { name: "Nearby", selected: true }).waitFor();
+  expect(await page.getByText("This device isn’t here").count()).toBe(0);
 });

@@ -14,7 +14,6 @@ import {
 } from "../browser/fileSteps";
 import { addConnectedDevice, clickButton, openPhone, showSession } from "../browser/previewBrowser";
 import { captureScreen } from "./captureScreen";
-import { doubleTextSize } from "./doubleTextSize";
 
 const LONG_NAME = "Meeting room display, 3rd floo";
 const LONG_FILE_NAME = "Rental agreement for the summer house, signed by everyone.pdf";
@@ -171,7 +170,7 @@ it("a small phone and long names", async () => {
 
 it("text at 200%", async () => {
   const { page, peerId } = await openFilesSegment();
-  await doubleTextSize(page);
+  await page.evaluate(() => preview.setFontScale(2));
   await sendMissingFile(page, peerId);
   await captureScreen(page, "files-failure-large-text");
   await throttleReads(page, TABLET);

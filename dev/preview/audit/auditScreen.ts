@@ -4,8 +4,8 @@ import { blendColor, getContrastRatio, MIN_TEXT_CONTRAST } from "./contrast";
 const TOLERANCE_PX = 1.5;
 const CONTROL_SELECTOR =
   'input, textarea, [tabindex="0"], [role="button"], [role="tab"], [role="radio"], [role="switch"], [role="checkbox"]';
-/** A longer run of letters, such as a hash, has to break somewhere. */
-const WORD_PATTERN = /\b[A-Za-z]{2,14}\b/g;
+/** A hash, a URL or a file name has to break somewhere, so it does not match. */
+const WORD_PATTERN = /(?<![\w./])[A-Za-z]{2,14}(?![\w/]|\.\w)/g;
 
 type Check = (element: HTMLElement) => string | false;
 
@@ -20,12 +20,16 @@ function findScrollView(element: HTMLElement, axis: "overflowX" | "overflowY"): 
   );
 }
 
-/** A positioned element, such as a badge, may extend beyond its parents unless they clip it. */
+/** An element with an absolute position or a negative margin may extend beyond its parents unless they clip it. */
 function getContainers(element: HTMLElement): HTMLElement[] {
   const ancestors = getAncestors(element);
-  const positionedIndex = ancestors.findIndex((ancestor) => getComputedStyle(ancestor).position === "absolute");
+  const positionedIndex = ancestors.findIndex((ancestor) => {
+    const { position, marginLeft } = getComputedStyle(ancestor);
+    return position === "absolute" || parseFloat(marginLeft) < 0;
+  });
   return ancestors.filter(
-    (ancestor, index) => positionedIndex < 0 || index <= positionedIndex || getComputedStyle(ancestor).overflow !== "visible",
+    (ancestor, index) =>
+      positionedIndex < 0 || index <= positionedIndex || getComputedStyle(ancestor).overflow !== "visible",
   );
 }
 

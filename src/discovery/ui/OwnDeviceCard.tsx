@@ -11,6 +11,7 @@ import { Chip } from "../../ui/Chip";
 import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
 import { RADII, SPACING } from "../../ui/theme";
+import { useIsTextLarge } from "../../ui/useIsTextLarge";
 import { useServices } from "../../ui/useServices";
 import { useStore, useStoreSelector } from "../../ui/useStore";
 import { createThemedStyles } from "../../ui/useTheme";
@@ -26,10 +27,11 @@ export function OwnDeviceCard({ onShowCode }: { onShowCode(): void }): ReactNode
   // iOS can grant the permission through a prompt that browsing raised, which only a found device reveals.
   const hasDevices = useStoreSelector(discovery.devices, (devices) => devices.length > 0);
   const isDiscovering = status === "searching" || status === "browsing";
+  const isTextLarge = useIsTextLarge();
   const isVisible = endpoint !== null && isDiscovering && (hasDevices || !isPermissionUndetermined);
   return (
     <View style={styles.card}>
-      <Avatar fingerprint={identity.fingerprint} size={56} />
+      {!isTextLarge && <Avatar fingerprint={identity.fingerprint} size={56} />}
       <View style={styles.text}>
         <Text variant="title" numberOfLines={1}>
           {displayName}

@@ -12,6 +12,7 @@ export const common = {
   openSystemSettings: "Open system settings",
   reconnect: "Reconnect",
   retry: "Retry",
+  findDevices: "Find nearby devices",
   save: "Save",
   share: "Share",
   today: "Today",

@@ -13,7 +13,6 @@ export const connections = {
   empty: {
     title: "No connections yet",
     message: "Connect to a phone on your Wi-Fi to send files, chat and call.",
-    action: "Find nearby phones",
   },
   disconnectPrompt: {
     title: "Disconnect {{name}}?",

@@ -149,7 +149,6 @@ export const files = {
     loading: "Loading files",
     emptyTitle: "Nothing received yet",
     emptyMessage: "Files that you accept from any device are kept here.",
-    findDevice: "Find a device",
     noMatchTitle: "No matching files",
     noMatchMessage: "Try another part of the name.",
     clearSearch: "Clear search",

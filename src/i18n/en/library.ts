@@ -5,7 +5,6 @@ export const library = {
   empty: {
     title: "Your Library is empty",
     message: "Save devices you connect to often.",
-    action: "Find nearby devices",
   },
   device: {
     label: "{{name}}, {{state}}",

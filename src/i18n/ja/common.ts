@@ -14,6 +14,7 @@ export const common: Catalogue["common"] = {
   openSystemSettings: "システム設定を開く",
   reconnect: "再接続",
   retry: "再試行",
+  findDevices: "近くのデバイスを探す",
   save: "保存",
   share: "共有",
   today: "今日",

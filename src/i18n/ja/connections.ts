@@ -15,7 +15,6 @@ export const connections: Catalogue["connections"] = {
   empty: {
     title: "接続はまだありません",
     message: "同じWi-Fiのデバイスに接続すると、ファイル送信、チャット、通話ができます。",
-    action: "近くのデバイスを探す",
   },
   disconnectPrompt: {
     title: "{{name}}を切断しますか？",

@@ -156,7 +156,6 @@ export const files: Catalogue["files"] = {
     loading: "ファイルを読み込み中",
     emptyTitle: "受信ファイルはまだありません",
     emptyMessage: "ほかのデバイスから受け取ったファイルはここに保存されます。",
-    findDevice: "デバイスを探す",
     noMatchTitle: "一致するファイルがありません",
     noMatchMessage: "名前の別の部分で検索してみてください。",
     clearSearch: "検索をクリア",

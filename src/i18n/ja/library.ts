@@ -7,7 +7,6 @@ export const library: Catalogue["library"] = {
   empty: {
     title: "ライブラリは空です",
     message: "よく接続するデバイスを保存しましょう。",
-    action: "近くのデバイスを探す",
   },
   device: {
     label: "{{name}}、{{state}}",

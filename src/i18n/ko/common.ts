@@ -14,6 +14,7 @@ export const common: Catalogue["common"] = {
   openSystemSettings: "시스템 설정 열기",
   reconnect: "다시 연결",
   retry: "재시도",
+  findDevices: "주변 기기 찾기",
   save: "저장",
   share: "공유",
   today: "오늘",

@@ -15,7 +15,6 @@ export const connections: Catalogue["connections"] = {
   empty: {
     title: "아직 연결이 없습니다",
     message: "같은 Wi-Fi의 기기에 연결해 파일을 보내고 채팅과 통화를 해 보세요.",
-    action: "주변 기기 찾기",
   },
   disconnectPrompt: {
     title: "{{name}} 연결을 해제할까요?",

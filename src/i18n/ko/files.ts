@@ -155,7 +155,6 @@ export const files: Catalogue["files"] = {
     loading: "파일 불러오는 중",
     emptyTitle: "아직 받은 파일이 없습니다",
     emptyMessage: "다른 기기에서 받은 파일이 여기에 보관됩니다.",
-    findDevice: "기기 찾기",
     noMatchTitle: "일치하는 파일 없음",
     noMatchMessage: "이름의 다른 부분으로 검색해 보세요.",
     clearSearch: "검색어 지우기",

@@ -7,7 +7,6 @@ export const library: Catalogue["library"] = {
   empty: {
     title: "보관함이 비어 있습니다",
     message: "자주 연결하는 기기를 저장하세요.",
-    action: "주변 기기 찾기",
   },
   device: {
     label: "{{name}}, {{state}}",

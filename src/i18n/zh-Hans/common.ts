@@ -14,6 +14,7 @@ export const common: Catalogue["common"] = {
   openSystemSettings: "打开系统设置",
   reconnect: "重新连接",
   retry: "重试",
+  findDevices: "查找附近的设备",
   save: "保存",
   share: "分享",
   today: "今天",

@@ -15,7 +15,6 @@ export const connections: Catalogue["connections"] = {
   empty: {
     title: "暂无连接",
     message: "连接同一 Wi-Fi 下的手机，即可传文件、聊天和通话。",
-    action: "查找附近的设备",
   },
   disconnectPrompt: {
     title: "断开与 {{name}} 的连接？",

@@ -155,7 +155,6 @@ export const files: Catalogue["files"] = {
     loading: "正在加载文件",
     emptyTitle: "还没有收到文件",
     emptyMessage: "从任何设备接收的文件都会保存在这里。",
-    findDevice: "查找设备",
     noMatchTitle: "没有匹配的文件",
     noMatchMessage: "试试文件名的其他部分。",
     clearSearch: "清除搜索",

@@ -7,7 +7,6 @@ export const library: Catalogue["library"] = {
   empty: {
     title: "设备库是空的",
     message: "保存你经常连接的设备。",
-    action: "查找附近的设备",
   },
   device: {
     label: "{{name}}，{{state}}",

@@ -14,6 +14,7 @@ export const common: Catalogue["common"] = {
   openSystemSettings: "開啟系統設定",
   reconnect: "重新連線",
   retry: "重試",
+  findDevices: "尋找附近的裝置",
   save: "儲存",
   share: "分享",
   today: "今天",

@@ -15,7 +15,6 @@ export const connections: Catalogue["connections"] = {
   empty: {
     title: "還沒有連線",
     message: "連上同一個 Wi-Fi 的手機，就能傳檔案、聊天和通話。",
-    action: "尋找附近的裝置",
   },
   disconnectPrompt: {
     title: "要中斷與 {{name}} 的連線嗎？",

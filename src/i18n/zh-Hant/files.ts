@@ -155,7 +155,6 @@ export const files: Catalogue["files"] = {
     loading: "正在載入檔案",
     emptyTitle: "還沒有收到檔案",
     emptyMessage: "從任何裝置接收的檔案都會保存在這裡。",
-    findDevice: "尋找裝置",
     noMatchTitle: "沒有符合的檔案",
     noMatchMessage: "試試檔名的其他部分。",
     clearSearch: "清除搜尋",

@@ -7,7 +7,6 @@ export const library: Catalogue["library"] = {
   empty: {
     title: "裝置庫是空的",
     message: "儲存你經常連線的裝置。",
-    action: "尋找附近的裝置",
   },
   device: {
     label: "{{name}}，{{state}}",

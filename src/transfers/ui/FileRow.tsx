@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Pressable, View, type PressableProps } from "react-native";
 
 import { SPACING } from "../../ui/theme";
+import { useIsTextLarge } from "../../ui/useIsTextLarge";
 import { createThemedStyles } from "../../ui/useTheme";
 import { THUMBNAIL_SIZE } from "./FileThumbnail";
 
@@ -31,21 +32,27 @@ export function FileRow({
   ...pressableProps
 }: FileRowProps): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const isPressable = pressableProps.onPress !== undefined;
   return (
     <View style={isNested && styles.nested}>
       <View style={styles.row}>
         <Pressable
           role={isPressable ? "button" : undefined}
+          tabIndex={isPressable ? 0 : -1}
           {...pressableProps}
           style={({ pressed }) => [styles.content, isPressable && pressed && styles.pressed]}
         >
-          {thumbnail}
+          {!(isNested && isTextLarge) && thumbnail}
           <View style={styles.text}>{children}</View>
         </Pressable>
         {actions}
       </View>
-      {footer && <View style={[styles.footer, isNested && styles.nestedFooter]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, isNested && styles.nestedFooter, isTextLarge && styles.wideFooter]}>
+          {footer}
+        </View>
+      )}
     </View>
   );
 }
@@ -69,5 +76,6 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     paddingRight: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
+  wideFooter: { paddingLeft: SPACING.lg },
   nestedFooter: { paddingLeft: SPACING.lg + NESTED_THUMBNAIL_SIZE + SPACING.md },
 }));

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
+import { FindDevicesButton } from "../../ui/FindDevicesButton";
 import { MenuSheet } from "../../ui/MenuSheet";
 import { goBack } from "../../ui/navigation";
 import { PageHeader } from "../../ui/PageHeader";
@@ -75,11 +76,7 @@ export function ReceivedFilesScreen(): ReactNode {
           title={t("files.received.emptyTitle")}
           message={t("files.received.emptyMessage")}
         >
-          <Button
-            label={t("files.received.findDevice")}
-            size="medium"
-            onPress={() => router.dismissTo("/")}
-          />
+          <FindDevicesButton />
         </EmptyState>
       </Screen>
     );

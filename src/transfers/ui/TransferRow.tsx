@@ -2,6 +2,7 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAction } from "../../ui/useAction";
+import { useIsTextLarge } from "../../ui/useIsTextLarge";
 import { useServices } from "../../ui/useServices";
 import { useStore } from "../../ui/useStore";
 import { DirectionBadge } from "./DirectionBadge";
@@ -33,6 +34,8 @@ export const TransferRow = memo(function TransferRow({
   const runAction = useAction();
   const runSelectionAction = useSelectionAction();
   const { openFile, shareFile } = useFileCommands();
+  // With large text, Share is only in the details sheet.
+  const hasRoomForShare = !useIsTextLarge();
   const transfer = useStore(transfers.getTransfer(transferId));
   if (!transfer) return null;
 
@@ -69,7 +72,9 @@ export const TransferRow = memo(function TransferRow({
           <RowButton action="cancel" name={name} onPress={() => transfers.cancelTransfer(transferId)} />
         ) : (
           <>
-            {receivedUri && <RowButton action="share" name={name} onPress={() => shareFile(receivedUri)} />}
+            {receivedUri && hasRoomForShare && (
+              <RowButton action="share" name={name} onPress={() => shareFile(receivedUri)} />
+            )}
             {canRetry && !hasFailureFooter && (
               <RowButton action="retry" name={name} onPress={retryTransfer} />
             )}
