@@ -1,7 +1,7 @@
 import { useCallback } from "react";
-import { useTranslation } from "react-i18next";
 
 import { getErrorMessage } from "../common/logger";
+import { i18n } from "../i18n/i18n";
 import { showToast } from "./toastStore";
 import { useServices } from "./useServices";
 
@@ -10,10 +10,10 @@ export type RunAction = (action: () => unknown, failureMessage?: string) => Prom
 
 /** Runs a user's action. A failure is logged, and shown as a plain message without the exception's text. */
 export function useAction(): RunAction {
-  const { t } = useTranslation();
   const { logger } = useServices().platform;
+  // Effects clean up through this function, so a change of language must not replace it.
   return useCallback(
-    async (action, failureMessage = t("common.actionFailed")) => {
+    async (action, failureMessage = i18n.t("common.actionFailed")) => {
       try {
         await action();
         return true;
@@ -23,6 +23,6 @@ export function useAction(): RunAction {
         return false;
       }
     },
-    [logger, t],
+    [logger],
   );
 }

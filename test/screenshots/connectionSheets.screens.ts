@@ -82,12 +82,25 @@ test("the waiting sheets", async () => {
   await captureSheet(page, "attempt-dialing", "Cancel");
 });
 
+/** Replaces the store's snapshot. A dial to the tab's own address then fails at once and notifies the sheet. */
+function showAttempt(page: Page, attempt: object) {
+  return page.evaluate(
+    async (snapshot) => {
+      const { sessions } = preview.phone;
+      Object.assign(sessions.attempts, { get: () => snapshot });
+      const endpoint = { host: preview.platform.address, port: sessions.listeningPort.get() ?? 0 };
+      await sessions.connect({ kind: "address", endpoint });
+    },
+    [attempt],
+  );
+}
+
 test("the failure sheets", async () => {
   const page = await openPhone();
   const peerId = await addKnownDevice(page, "Kitchen tablet");
 
   for (const failure of FAILURES) {
-    await page.evaluate((attempt) => preview.phone.sessions.attempts.set([attempt]), {
+    await showAttempt(page, {
       id: failure,
       target: { kind: "peer", peerId },
       device: null,
