@@ -32,7 +32,7 @@ export function FullPage({ illustration, title, message, buttons, children }: Fu
         <View style={styles.content}>
           <View style={styles.illustration}>{illustration}</View>
           <View style={styles.heading}>
-            <Text variant="headline" role="heading" isCentered>
+            <Text variant="headline" role="heading" isCentered maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
             <Text color="muted" isCentered>

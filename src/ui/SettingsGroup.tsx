@@ -17,7 +17,7 @@ export function SettingsGroup({ title, footer, children }: SettingsGroupProps): 
   return (
     <View style={styles.group}>
       {title !== undefined && (
-        <Text variant="label" color="muted" role="heading" style={styles.title}>
+        <Text maxFontSizeMultiplier={1.5} variant="label" color="muted" role="heading" style={styles.title}>
           {title}
         </Text>
       )}
