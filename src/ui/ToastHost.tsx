@@ -59,7 +59,7 @@ function ToastCard({ message, tone = "accent", action }: Toast): ReactNode {
   const { fontScale } = useWindowDimensions();
   const ToastIcon = ICONS[tone];
   return (
-    <Animated.View entering={FadeInUp} role="alert" style={styles.toast}>
+    <Animated.View entering={FadeInUp} role="alert" pointerEvents="box-none" style={styles.toast}>
       <View style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
         <ToastIcon size={20} weight="fill" color={tones[tone].text} />
         <Text variant="secondary" style={styles.message}>
@@ -104,7 +104,6 @@ const useStyles = createThemedStyles(({ colors, scheme }) => ({
     borderColor: scheme === "dark" ? colors.pressed : colors.border,
     backgroundColor: scheme === "dark" ? colors.track : colors.surface,
     boxShadow: "0 8px 24px rgba(0, 0, 0, 0.25)",
-    pointerEvents: "box-none",
   },
   content: {
     flexGrow: 1,
