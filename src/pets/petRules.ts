@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { PET_HUNGER_MS, PET_LIFE_STAGE_MS } from "../common/limits";
 import {

@@ -1,6 +1,6 @@
-import { z } from "zod";
+import * as z from "zod";
 
-import { getErrorMessage } from "../common/logger";
+import { getErrorCode } from "../common/logger";
 import { createStore, type ReadableStore } from "../common/store";
 import {
   getDefaultSpecies,
@@ -108,7 +108,7 @@ export function createPetService({
       if (pet !== ownPet.get()) ownPetTable.put(OWN_PET_ID, pet);
     } catch (error) {
       // The next start derives the same values from the stored timestamps.
-      platform.logger.warn(`Storing the advanced pet failed: ${getErrorMessage(error)}`);
+      platform.logger.warn(`Storing the advanced pet failed: ${getErrorCode(error)}`);
     }
     publishOwnPet(pet);
   }

@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "../common/logger";
+import { getErrorCode } from "../common/logger";
 import type { PermissionName, PermissionStatus } from "../platform/permissions";
 import { PERMISSION_ICONS } from "../ui/permissionIcons";
 import { SettingsGroup } from "../ui/SettingsGroup";
@@ -36,7 +36,7 @@ function PermissionRow({ name }: { name: PermissionName }): ReactNode {
   useEffect(() => {
     if (!isFocused || !isForeground) return;
     permissions.getStatus(name).then(setStatus, (error: unknown) => {
-      logger.warn(`Reading permission ${name} failed: ${getErrorMessage(error)}`);
+      logger.warn(`Reading permission ${name} failed: ${getErrorCode(error)}`);
     });
   }, [isFocused, isForeground, logger, name, permissions]);
 

@@ -1,7 +1,11 @@
 import { useCallback } from "react";
 
+<<<<<<< ours
 import { getErrorMessage } from "../common/logger";
 import { i18n } from "../i18n/i18n";
+=======
+import { getErrorCode } from "../common/logger";
+>>>>>>> theirs
 import { showToast } from "./toastStore";
 import { useServices } from "./useServices";
 
@@ -18,7 +22,7 @@ export function useAction(): RunAction {
         await action();
         return true;
       } catch (error) {
-        logger.warn(`Action failed: ${getErrorMessage(error)}`);
+        logger.warn(`Action failed: ${getErrorCode(error)}`);
         showToast({ message: failureMessage, tone: "danger" });
         return false;
       }

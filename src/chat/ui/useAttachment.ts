@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { getErrorMessage } from "../../common/logger";
+import { getErrorCode } from "../../common/logger";
 import type { FileUri } from "../../platform/fileSystem";
 import type { AttachmentContent } from "../../protocol/chatFrames";
 import { useServices } from "../../ui/useServices";
@@ -35,7 +35,7 @@ export function useAttachment(
       (uri) => isCurrent && setAttachment({ uri, hasFailed: false }),
       (error: unknown) => {
         if (!isCurrent) return;
-        logger.warn(`Decrypting attachment ${messageKey} failed: ${getErrorMessage(error)}`);
+        logger.warn(`Decrypting attachment ${messageKey} failed: ${getErrorCode(error)}`);
         setAttachment({ uri: null, hasFailed: true });
       },
     );
