@@ -1,11 +1,7 @@
 import { useCallback } from "react";
 
-<<<<<<< ours
-import { getErrorMessage } from "../common/logger";
-import { i18n } from "../i18n/i18n";
-=======
 import { getErrorCode } from "../common/logger";
->>>>>>> theirs
+import { i18n } from "../i18n/i18n";
 import { showToast } from "./toastStore";
 import { useServices } from "./useServices";
 
