@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { CHUNK_SIZE_BYTES, MAX_BATCH_FILE_COUNT, MAX_PATH_DEPTH } from "../common/limits";
 import { defineFrame } from "./frameTypes";

@@ -1,9 +1,10 @@
 import { createEmitter } from "../common/emitter";
 import { MIN_FREE_BYTES_AFTER_ATTACHMENT } from "../common/limits";
+import { getErrorCode } from "../common/logger";
 import type { FileUri } from "../platform/fileSystem";
 import { BATCH_ID_PATTERN, type FileMeta } from "../protocol/transferFrames";
 import type { Session } from "../sessions/sessionTypes";
-import { getErrorCode, getWriteFailure } from "./fileErrors";
+import { getWriteFailure } from "./fileErrors";
 import { UNKNOWN_MIME_TYPE } from "./mimeTypes";
 import type { IncomingRuns } from "./receiving/incomingRuns";
 import type { ReceiverParts } from "./receiving/receiverParts";

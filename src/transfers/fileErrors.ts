@@ -1,5 +1,5 @@
 import { CHUNK_SIZE_BYTES } from "../common/limits";
-import { getErrorMessage } from "../common/logger";
+import { getErrorCode } from "../common/logger";
 import type { FileSystem, FileUri } from "../platform/fileSystem";
 import type { ServicePlatform } from "../platform/platform";
 import type { StopReason } from "./transferTypes";
@@ -8,15 +8,8 @@ export type FilePlatform = Pick<ServicePlatform, "fileSystem" | "logger">;
 
 const DISK_FULL_MESSAGE = /ENOSPC|No space left|enough space|disk is full/i;
 
-/** The message of a file error quotes the path, so logs get only its code. */
-export function getErrorCode(error: unknown): string {
-  if (!(error instanceof Error)) return "unknown error";
-  return "code" in error ? String(error.code) : error.name;
-}
-
 export function getWriteFailure(fileSystem: FileSystem, error: unknown): StopReason {
-  const isDiskFull =
-    DISK_FULL_MESSAGE.test(getErrorMessage(error)) || fileSystem.getFreeBytes() < CHUNK_SIZE_BYTES;
+  const isDiskFull = DISK_FULL_MESSAGE.test(String(error)) || fileSystem.getFreeBytes() < CHUNK_SIZE_BYTES;
   return isDiskFull ? "notEnoughStorage" : "writeFailed";
 }
 

@@ -1,6 +1,5 @@
-import type { Logger } from "../common/logger";
+import { getErrorCode, type Logger } from "../common/logger";
 import type { FileHandle } from "../platform/fileSystem";
-import { getErrorCode } from "./fileErrors";
 
 /** Runs file operations one at a time, as a phone requires, and keeps only the last file open. */
 export class FileHandleQueue {

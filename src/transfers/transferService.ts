@@ -1,4 +1,5 @@
 import { createEmitter } from "../common/emitter";
+import { getErrorCode } from "../common/logger";
 import {
   BATCH_ID_PATTERN,
   fileDoneFrame,
@@ -11,7 +12,6 @@ import {
 import type { ServiceContext } from "../sessions/serviceContext";
 import type { Session } from "../sessions/sessionTypes";
 import { Attachments } from "./attachments";
-import { getErrorCode } from "./fileErrors";
 import { IncomingRuns } from "./receiving/incomingRuns";
 import { OutputDirectory } from "./receiving/outputDirectory";
 import { PartialFiles } from "./receiving/partialFiles";

@@ -1,4 +1,5 @@
 import { CHUNK_SIZE_BYTES, MAX_UNACKNOWLEDGED_CHUNKS } from "../../common/limits";
+import { getErrorCode } from "../../common/logger";
 import type { FileHandle, FileUri } from "../../platform/fileSystem";
 import {
   getChunkCount,
@@ -6,7 +7,7 @@ import {
   getChunkOffset,
   type FilePosition,
 } from "../../protocol/transferFrames";
-import { getErrorCode, getWriteFailure } from "../fileErrors";
+import { getWriteFailure } from "../fileErrors";
 import { FileHandleQueue } from "../fileHandleQueue";
 import type { BatchModel } from "../records/batchModel";
 import type { FileRecord } from "../records/transferRecords";

@@ -1,6 +1,7 @@
+import { getErrorCode } from "../../common/logger";
 import { parseTransferId } from "../../protocol/transferFrames";
 import type { Session } from "../../sessions/sessionTypes";
-import { getErrorCode, getWriteFailure } from "../fileErrors";
+import { getWriteFailure } from "../fileErrors";
 import type { BatchModel } from "../records/batchModel";
 import type { FileRecord } from "../records/transferRecords";
 import { isActiveState } from "../stopReasons";

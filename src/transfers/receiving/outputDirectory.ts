@@ -1,5 +1,6 @@
+import { getErrorCode } from "../../common/logger";
 import type { FileSystem, FileUri } from "../../platform/fileSystem";
-import { getErrorCode, getWriteFailure, type FilePlatform } from "../fileErrors";
+import { getWriteFailure, type FilePlatform } from "../fileErrors";
 import { numberFileName } from "../fileNames";
 import type { BatchModel } from "../records/batchModel";
 import type { BatchRegistry } from "../records/batchRegistry";

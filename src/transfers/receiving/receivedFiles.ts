@@ -1,10 +1,11 @@
-import { z } from "zod";
+import * as z from "zod";
 
+import { getErrorCode } from "../../common/logger";
 import { formatTransferId } from "../../protocol/transferFrames";
 import type { ServiceContext } from "../../sessions/serviceContext";
 import type { Preference } from "../../storage/preferences";
 import { createYielder } from "../createYielder";
-import { getErrorCode, tryDelete } from "../fileErrors";
+import { tryDelete } from "../fileErrors";
 import { isMediaType } from "../mimeTypes";
 import type { BatchModel } from "../records/batchModel";
 import type { FileRecord } from "../records/transferRecords";

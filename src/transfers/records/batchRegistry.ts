@@ -1,6 +1,6 @@
 import { createId } from "../../common/createId";
 import { createEmitter } from "../../common/emitter";
-import { getErrorMessage, type Logger } from "../../common/logger";
+import { getErrorCode, type Logger } from "../../common/logger";
 import { parseTransferId } from "../../protocol/transferFrames";
 import type { Storage } from "../../storage/openStorage";
 import type { Direction } from "../transferTypes";
@@ -110,7 +110,7 @@ export class BatchRegistry {
       .then(() => {
         if (!this.isDisposed) action();
       })
-      .catch((error) => this.logger.warn(`An action on batch ${batch.id} failed: ${getErrorMessage(error)}`));
+      .catch((error) => this.logger.warn(`An action on batch ${batch.id} failed: ${getErrorCode(error)}`));
   }
 
   createBatch(newBatch: NewBatch): BatchModel {

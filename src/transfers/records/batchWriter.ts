@@ -1,4 +1,4 @@
-import { getErrorMessage, type Logger } from "../../common/logger";
+import { getErrorCode, type Logger } from "../../common/logger";
 import { createYielder } from "../createYielder";
 import type { BatchModel, Page } from "./batchModel";
 import type { BatchTable } from "./batchTable";
@@ -108,7 +108,7 @@ export class BatchWriter {
       save();
       return true;
     } catch (error) {
-      this.logger.warn(`Saving transfer records failed: ${getErrorMessage(error)}`);
+      this.logger.warn(`Saving transfer records failed: ${getErrorCode(error)}`);
       return false;
     }
   }

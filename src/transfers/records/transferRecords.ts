@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { getChunkOffset, SHARED_STOP_REASONS } from "../../protocol/transferFrames";
 

@@ -1,4 +1,5 @@
 import { CHUNK_SIZE_BYTES } from "../../common/limits";
+import { getErrorCode } from "../../common/logger";
 import {
   fileDoneFrame,
   formatTransferId,
@@ -7,7 +8,7 @@ import {
   getChunkOffset,
 } from "../../protocol/transferFrames";
 import type { Session } from "../../sessions/sessionTypes";
-import { getErrorCode, type FilePlatform } from "../fileErrors";
+import { type FilePlatform } from "../fileErrors";
 import { FileHandleQueue } from "../fileHandleQueue";
 import type { BatchModel } from "../records/batchModel";
 import { FILES_PER_PAGE, getTransferredBytes, type FileRecord } from "../records/transferRecords";

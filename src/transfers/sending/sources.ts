@@ -1,6 +1,7 @@
 import { createId } from "../../common/createId";
+import { getErrorCode } from "../../common/logger";
 import type { FileInfo, FileUri } from "../../platform/fileSystem";
-import { getErrorCode, tryDelete, type FilePlatform } from "../fileErrors";
+import { tryDelete, type FilePlatform } from "../fileErrors";
 import type { BatchModel } from "../records/batchModel";
 import type { FileRecord } from "../records/transferRecords";
 import type { SelectedFile } from "../selection";
