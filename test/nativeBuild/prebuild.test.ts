@@ -115,6 +115,12 @@ describe("the Android project", () => {
     expect(findIntentData(`android.intent.action.${action}`)).toEqual([{ "android:mimeType": "*/*" }]);
   });
 
+  it("discards a restored activity's share intent before expo-sharing reads it in super.onCreate", () => {
+    expect(readOutput("android/app/src/main/java/app/lanyard/MainActivity.kt")).toMatch(
+      /fun onCreate\(.*savedInstanceState != null.*intent\.action = \S+ACTION_MAIN.*super\.onCreate\(/s,
+    );
+  });
+
   it("declares a call service that only the system can bind", () => {
     expect(findByName(application.service, "io.wazo.callkeep.VoiceConnectionService")).toMatchObject({
       $: {
