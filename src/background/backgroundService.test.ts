@@ -1,15 +1,12 @@
 import { describe, expect, it, vi } from "vitest";
 
 import { createFakeKeepAwake } from "../../dev/fakeBackgroundExecution";
-import {
-  acceptNextOffer,
-  createVideoFile,
-  startStalledTransfer,
-} from "../../test/support/backgroundActivity";
+import { createVideoFile, startStalledTransfer } from "../../test/support/backgroundActivity";
 import { installFakeClock } from "../../test/support/fakeClock";
 import { createFakeNetwork } from "../../test/support/fakeSocketPair";
 import { createSavedDevicePair } from "../../test/support/savedDevicePair";
 import { createConnectedDevices, disconnectDevices, waitForRequest } from "../../test/support/testDevice";
+import { acceptNextOffer } from "../../test/support/transferHelpers";
 import { waitUntil } from "../../test/support/waitUntil";
 
 async function createPhones() {

@@ -185,7 +185,7 @@ describe("attachment faults", () => {
     expect(await waitForResult()).toMatchObject({ stopReason: "refused" });
   });
 
-  it("fails with reason unreadable if the ciphertext is gone", async () => {
+  it("fails with reason unreadable if the ciphertext is missing", async () => {
     const [sender, receiver] = await createConnectedDevices();
     await disconnectDevices(sender, receiver);
     await sendPhoto(sender, receiver);

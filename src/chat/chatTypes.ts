@@ -21,7 +21,7 @@ export type MessageFailure =
   | "connectionLost"
   /** Resent on the next session. */
   | "timeout"
-  /** The receiver has no room. */
+  /** The receiver has too little free space. */
   | "storageFull"
   | "refused"
   | "transferFailed"

@@ -61,7 +61,7 @@ describe("drafts", () => {
     expect(listAttachmentFiles(device)).toEqual([]);
   });
 
-  it("hands back a file above 200 MB", async () => {
+  it("refuses a file above 200 MB", async () => {
     const [device, peer] = await createConnectedDevices();
     const photo = createPickedPhoto(device);
     truncateSync(photo.uri, 200_000_001);
@@ -72,7 +72,7 @@ describe("drafts", () => {
     expect(existsSync(refusal.media.uri)).toBe(true);
   });
 
-  it("hands back a format that one of the phone systems cannot display, and stages the rest", async () => {
+  it("refuses a format that one of the phone systems cannot display, and stages the rest", async () => {
     const [device, peer] = await createConnectedDevices();
     const media = [{ ...createPickedPhoto(device), mimeType: "image/heic" }, createPickedPhoto(device)];
 

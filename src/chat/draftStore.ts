@@ -2,7 +2,7 @@ import * as z from "zod";
 
 import { createId } from "../common/createId";
 import { MAX_ATTACHMENT_BYTES } from "../common/limits";
-import { createStore } from "../common/store";
+import { createStore, setMapEntry } from "../common/store";
 import type { PickedMedia } from "../platform/chatMedia";
 import type { FileSystem } from "../platform/fileSystem";
 import { visualContentSchema } from "../protocol/chatFrames";
@@ -12,7 +12,6 @@ import { createAttachmentKey, type AttachmentFiles } from "./attachmentFiles";
 import type { Draft, RefusedMedia } from "./chatTypes";
 import { buildMessageKey, parseMessageKey } from "./message";
 import { eraseMetadata } from "./metadata/eraseMetadata";
-import { setMapEntry } from "./setMapEntry";
 
 export const EMPTY_DRAFT: Draft = { text: "", attachments: [] };
 

@@ -1,9 +1,8 @@
 import { createEmitter } from "../common/emitter";
 import { getErrorCode, type Logger } from "../common/logger";
-import { createStore } from "../common/store";
+import { createStore, setMapEntry } from "../common/store";
 import type { Message, MessageFailure, MessageStatus } from "./chatTypes";
 import type { MessageRepository } from "./messageRepository";
-import { setMapEntry } from "./setMapEntry";
 
 export type HistoryChange = { type: "added" | "updated" | "deleted"; message: Message } | { type: "cleared" };
 

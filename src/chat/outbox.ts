@@ -78,7 +78,7 @@ export class Outbox {
     this.sendQueuedMessages();
   }
 
-  /** Forgets every message, and returns the keys of those that were in flight. */
+  /** Removes every message, and returns the keys of those that were in flight. */
   clear(): string[] {
     const inFlightKeys = [...this.replyTimers.keys(), ...this.transferringKeys];
     for (const timer of this.replyTimers.values()) clearTimeout(timer);

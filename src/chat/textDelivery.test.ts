@@ -67,7 +67,7 @@ describe("sending text", () => {
     expect(listTexts(receiver, sender)).toEqual(texts);
   });
 
-  it("orders messages as they were stored when the clock goes back", async () => {
+  it("orders messages as they were stored when the clock is set back", async () => {
     installFakeClock();
     const [first, second] = await createConnectedDevices();
     await deliverText(first, second, "Question");

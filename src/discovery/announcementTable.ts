@@ -26,7 +26,7 @@ function hasSameTarget(first: Announcement, second: Announcement): boolean {
   );
 }
 
-/** The newest entry makes room, so a flood replaces its own records and not the ones that preceded it. */
+/** The newest entry is evicted, so a flood replaces its own records and not the ones that preceded it. */
 function selectEvictedEntry(candidates: AnnouncementEntry[]): AnnouncementEntry | undefined {
   return candidates.find((entry) => entry.failedProbeCount > 0) ?? candidates.at(-1);
 }

@@ -3,7 +3,7 @@ import { nativeAesGcm } from "./aesGcm";
 import { createNativeCallMedia } from "./calls/nativeCallMedia";
 import { createNativeCallTones } from "./calls/nativeCallTones";
 import { createNativeSystemCalls } from "./calls/nativeSystemCalls";
-import { createNativeChatMedia } from "./chatMedia";
+import { createNativeChatMedia } from "./chat/nativeChatMedia";
 import { createCoreAdapters } from "./coreAdapters";
 import { createNativeBackgroundExecution } from "./nativeBackgroundExecution";
 import { nativeFileActions } from "./nativeFileActions";

@@ -3,11 +3,11 @@ import { randomBytes } from "node:crypto";
 import { beforeEach, describe, expect, it, jest } from "@jest/globals";
 import { shareAsync } from "expo-sharing";
 
-import { createCodedError, Directory, entries, nativeCalls } from "../../test/support/fakeExpoFileSystem";
+import { createCodedError, Directory, entries, nativeCalls } from "../../test/support/expoFileSystemDouble";
 import type { ExportedFile, SaveOptions } from "../platform/fileActions";
 import { nativeFileActions } from "./nativeFileActions";
 
-jest.mock("expo-file-system", () => jest.requireActual("../../test/support/fakeExpoFileSystem"));
+jest.mock("expo-file-system", () => jest.requireActual("../../test/support/expoFileSystemDouble"));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 function createSource(name: string, content = Buffer.from(name), directoryNames: string[] = []) {

@@ -8,10 +8,10 @@ import {
 } from "expo-sharing";
 import { Platform } from "react-native";
 
-import { entries } from "../../test/support/fakeExpoFileSystem";
+import { entries } from "../../test/support/expoFileSystemDouble";
 import { nativeIncomingShares } from "./nativeIncomingShares";
 
-jest.mock("expo-file-system", () => jest.requireActual("../../test/support/fakeExpoFileSystem"));
+jest.mock("expo-file-system", () => jest.requireActual("../../test/support/expoFileSystemDouble"));
 jest.mock("expo-sharing", () => ({
   clearSharedPayloads: jest.fn(),
   getResolvedSharedPayloadsAsync: jest.fn(),

@@ -4,10 +4,10 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 import { Platform } from "react-native";
 
 import { FileStorage } from "../../modules/file-storage";
-import { createCodedError, Directory } from "../../test/support/fakeExpoFileSystem";
+import { createCodedError, Directory } from "../../test/support/expoFileSystemDouble";
 import { nativePickers } from "./nativePickers";
 
-jest.mock("expo-file-system", () => jest.requireActual("../../test/support/fakeExpoFileSystem"));
+jest.mock("expo-file-system", () => jest.requireActual("../../test/support/expoFileSystemDouble"));
 jest.mock("../../modules/file-storage", () => ({
   FileStorage: { getDirectoryName: jest.fn(), persistReadAccess: jest.fn() },
 }));

@@ -24,7 +24,7 @@ export const nativePickers: Pickers = {
       uri,
       name: name || Paths.basename(uri),
       mimeType: mimeType ?? null,
-      // iOS hands over a copy. Android grants access to the user's own document.
+      // iOS returns a copy. Android grants access to the user's own document.
       isTemporary: Platform.OS === "ios",
     }));
   },

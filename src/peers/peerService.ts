@@ -1,5 +1,5 @@
 import { createId } from "../common/createId";
-import { createStore, type ReadableStore } from "../common/store";
+import { createStore, setMapEntry, type ReadableStore } from "../common/store";
 import type { Storage } from "../storage/openStorage";
 import { createRecordTable } from "../storage/recordTable";
 import {
@@ -58,7 +58,7 @@ export function createPeerService(storage: Storage): PeerService {
   }
 
   function publishPeer(id: string, record: PeerRecord, savedDevice: SavedDevice | null): void {
-    all.set(new Map(all.get()).set(id, buildPeer(id, record, savedDevice)));
+    setMapEntry(all, id, buildPeer(id, record, savedDevice));
   }
 
   function findBlockedDevice(fingerprint: string): BlockedDevice | undefined {

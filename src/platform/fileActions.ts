@@ -13,7 +13,7 @@ export interface SaveOptions {
   onProgress(progress: { savedCount: number; savedBytes: number }): void;
 }
 
-/** Hands the app's own files to the user's other apps and storage. */
+/** Exports the app's own files to the user's other apps and storage. */
 export interface FileActions {
   /** Shows the file in a viewer, or the share sheet if no app can show it. */
   open(uri: FileUri): Promise<void>;

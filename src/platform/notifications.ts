@@ -21,6 +21,6 @@ export interface Notifications {
   /** Replaces the notification with the same key. The system shows nothing without the permission. */
   show(notification: LocalNotification): void;
   dismiss(key: NotificationKey): void;
-  /** A tap that precedes every subscriber, as in a cold start, goes once to the first one. */
+  /** A tap that precedes every subscriber, as in a cold start, is delivered once to the first one. */
   onTap: Subscribe<NotificationKey>;
 }

@@ -75,8 +75,8 @@ export function createLibraryService({ storage, peers, sessions }: ServiceContex
     groupTable.put(id, { name, sortOrder });
   }
 
-  sessions.onSessionOpened(({ peerId, isInitiator, isFirstMeeting }) => {
-    if (isInitiator && isFirstMeeting) saveOffers.set(new Set(saveOffers.get()).add(peerId));
+  sessions.onSessionOpened(({ peerId, isInitiator, isFirstConnection }) => {
+    if (isInitiator && isFirstConnection) saveOffers.set(new Set(saveOffers.get()).add(peerId));
   });
   peers.all.subscribe(() => {
     for (const peerId of saveOffers.get()) {

@@ -11,7 +11,7 @@ export interface ActiveSessionOptions {
   channel: SecureChannel;
   peerId: string;
   isInitiator: boolean;
-  isFirstMeeting: boolean;
+  isFirstConnection: boolean;
   router: FrameRouter;
   onClosed(reason: CloseReason): void;
 }
@@ -20,7 +20,7 @@ export class ActiveSession implements Session {
   readonly id: string;
   readonly peerId: string;
   readonly isInitiator: boolean;
-  readonly isFirstMeeting: boolean;
+  readonly isFirstConnection: boolean;
   readonly startedAt = Date.now();
   readonly localAddress: string;
   readonly remoteAddress: string;
@@ -32,12 +32,12 @@ export class ActiveSession implements Session {
   private idleMs = 0;
   private lastHeartbeatAt = Date.now();
 
-  constructor({ channel, peerId, isInitiator, isFirstMeeting, router, onClosed }: ActiveSessionOptions) {
+  constructor({ channel, peerId, isInitiator, isFirstConnection, router, onClosed }: ActiveSessionOptions) {
     const { connection } = channel;
     this.id = channel.sessionId;
     this.peerId = peerId;
     this.isInitiator = isInitiator;
-    this.isFirstMeeting = isFirstMeeting;
+    this.isFirstConnection = isFirstConnection;
     this.localAddress = connection.socket.localAddress;
     this.remoteAddress = connection.socket.remoteAddress;
     this.channel = channel;

@@ -83,7 +83,7 @@ test("a replayed handshake is closed and no request appears", async () => {
   expect(requests).toEqual([]);
 });
 
-test("an initiator with someone else's identity key raises no request", async () => {
+test("an initiator with another device's identity key raises no request", async () => {
   const [victim, responder] = await Promise.all([createTestDevice(), createTestDevice()]);
   const impostor = await createDeviceWithSecrets({
     deviceId: victim.id,
@@ -97,7 +97,7 @@ test("an initiator with someone else's identity key raises no request", async ()
   expect(requests).toEqual([]);
 });
 
-test("a responder with someone else's identity key fails the handshake", async () => {
+test("a responder with another device's identity key fails the handshake", async () => {
   const [victim, initiator] = await Promise.all([createTestDevice(), createTestDevice()]);
   const impostor = await createDeviceWithSecrets({
     deviceId: victim.id,

@@ -1,7 +1,7 @@
 import { createEmitter, type Unsubscribe } from "../common/emitter";
 import { DEFAULT_PORT, MAX_ACTIVE_SESSIONS } from "../common/limits";
 import { getErrorCode, type Logger } from "../common/logger";
-import { createStore } from "../common/store";
+import { createStore, setMapEntry } from "../common/store";
 import type { DeviceClaim } from "../peers/peer";
 import type { PeerService } from "../peers/peerService";
 import { evaluateTrust } from "../peers/trust";
@@ -52,7 +52,7 @@ export class SessionRegistry {
     return this.sessions.get().size >= MAX_ACTIVE_SESSIONS;
   }
 
-  /** A connected peer always has room, because its new session replaces the old one. */
+  /** A connected peer is never over the limit, because its new session replaces the old one. */
   hasRoomFor(device: DeviceClaim): boolean {
     const trust = evaluateTrust(this.peers.all.get(), device);
     return !this.isFull() || (trust.status !== "new" && this.getSession(trust.peer.id) !== undefined);
@@ -64,8 +64,8 @@ export class SessionRegistry {
     options: { isInitiator: boolean; shouldSave: boolean },
   ): Session | null {
     const trust = evaluateTrust(this.peers.all.get(), channel.device);
-    const isFirstMeeting = trust.status === "new";
-    const peerId = isFirstMeeting ? channel.device.deviceId : trust.peer.id;
+    const isFirstConnection = trust.status === "new";
+    const peerId = isFirstConnection ? channel.device.deviceId : trust.peer.id;
     this.getSession(peerId)?.close("replaced");
     if (!this.storePeer(peerId, channel, options.shouldSave)) {
       channel.reject("closed");
@@ -82,12 +82,12 @@ export class SessionRegistry {
       channel,
       peerId,
       isInitiator: options.isInitiator,
-      isFirstMeeting,
+      isFirstConnection,
       router: this.router,
       onClosed: (reason) => this.removeSession(session, reason),
     });
     session.startReceiving();
-    this.sessions.set(new Map(this.sessions.get()).set(peerId, session));
+    setMapEntry(this.sessions, peerId, session);
     this.openEvents.emit(session);
     return session;
   }
@@ -112,9 +112,7 @@ export class SessionRegistry {
   }
 
   private removeSession(session: ActiveSession, reason: CloseReason): void {
-    const remainingSessions = new Map(this.sessions.get());
-    remainingSessions.delete(session.peerId);
-    this.sessions.set(remainingSessions);
+    setMapEntry(this.sessions, session.peerId, undefined);
     this.tryStoring(session.peerId, () => this.peers.updatePeer(session.peerId, { lastSeenAt: Date.now() }));
     this.closeEvents.emit({ session, reason });
   }

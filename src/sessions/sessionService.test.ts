@@ -172,7 +172,7 @@ test("a silent peer is dropped after the 20 s idle timeout", async () => {
   expect(second.sessions.active.get().size).toBe(0);
 });
 
-test("a control frame goes ahead of queued chunks", async () => {
+test("a control frame is written before queued chunks", async () => {
   const { first, second, socket } = await createFakeSession();
   const session = first.sessions.getSession(second.id);
 

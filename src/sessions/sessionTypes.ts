@@ -11,7 +11,7 @@ export interface Session {
   readonly peerId: string;
   readonly isInitiator: boolean;
   /** True if this session stored the peer's fingerprint for the first time. */
-  readonly isFirstMeeting: boolean;
+  readonly isFirstConnection: boolean;
   readonly startedAt: number;
   readonly localAddress: string;
   readonly remoteAddress: string;

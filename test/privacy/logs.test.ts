@@ -83,13 +83,18 @@ describe("logs hold no name, text, key or token", () => {
   });
 });
 
-it("only the logger adapter writes to the console, and only the disk-full check reads an error's message", () => {
+describe("the app's source", () => {
   const sourcePaths = globSync("{app,src}/**/*.{ts,tsx}", { exclude: ["**/*.{test,jest}.{ts,tsx}"] });
   const findFiles = (pattern: RegExp) =>
     sourcePaths
       .filter((filePath) => pattern.test(readFileSync(filePath, "utf8")))
       .map((filePath) => path.basename(filePath));
 
-  expect(findFiles(/\bconsole\./)).toEqual(["nativeSystem.ts"]);
-  expect(findFiles(/\berror\.(message|stack)\b|\$\{error\}|String\(error\)/)).toEqual(["fileErrors.ts"]);
+  it("writes to the console only in the logger adapter", () => {
+    expect(findFiles(/\bconsole\./)).toEqual(["nativeSystem.ts"]);
+  });
+
+  it("reads an error's message only in the disk-full check", () => {
+    expect(findFiles(/\berror\.(message|stack)\b|\$\{error\}|String\(error\)/)).toEqual(["fileErrors.ts"]);
+  });
 });

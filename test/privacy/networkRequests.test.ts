@@ -41,12 +41,12 @@ describe("the services", () => {
     await runFullScenario();
     expect(otherRequests).toEqual([]);
   });
+});
 
-  it("are watched by an observer that detects a DNS lookup", async () => {
-    const { otherRequests } = observeNetwork();
-    await lookup("localhost");
-    expect(otherRequests).toEqual(["GETADDRINFOREQWRAP"]);
-  });
+it("observeNetwork detects a DNS lookup", async () => {
+  const { otherRequests } = observeNetwork();
+  await lookup("localhost");
+  expect(otherRequests).toEqual(["GETADDRINFOREQWRAP"]);
 });
 
 describe("the app's source", () => {

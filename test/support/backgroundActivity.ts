@@ -6,6 +6,7 @@ import { CHUNK_SIZE_BYTES } from "../../src/common/limits";
 import type { createFakeNetwork } from "./fakeSocketPair";
 import { createTemporaryDirectory } from "./temporaryDirectory";
 import type { TestDevice } from "./testDevice";
+import { acceptNextOffer } from "./transferHelpers";
 import { waitUntil } from "./waitUntil";
 
 export const VIDEO_CHUNK_COUNT = 10;
@@ -15,11 +16,6 @@ export function createVideoFile() {
   const filePath = path.join(createTemporaryDirectory(), "Holiday.mp4");
   writeFileSync(filePath, randomBytes(VIDEO_CHUNK_COUNT * CHUNK_SIZE_BYTES));
   return { uri: filePath, name: "Holiday.mp4" };
-}
-
-export async function acceptNextOffer(receiver: TestDevice) {
-  const offer = await waitUntil(() => receiver.transfers.offers.get()[0]);
-  receiver.transfers.acceptOffer(offer.id);
 }
 
 /** Sends a file of which only the first DELIVERED_CHUNK_COUNT chunks arrive, and returns the sender's batch. */

@@ -9,7 +9,7 @@ import {
 import mime from "mime/lite";
 import { Platform } from "react-native";
 
-import type { MediaPicker, PickedMedia } from "../platform/chatMedia";
+import type { MediaPicker, PickedMedia } from "../../platform/chatMedia";
 
 /** Below 1, Android re-encodes a HEIC photo as JPEG instead of copying it. */
 const JPEG_QUALITY = 0.85;

@@ -1,6 +1,6 @@
 import { beforeEach, expect, it, jest } from "@jest/globals";
 
-import { nativeAudioRecorder } from "./audioRecorder";
+import { nativeAudioRecorder } from "./nativeAudioRecorder";
 
 const RECORDING_URI = "file:///cache/ExpoAudio/recording.m4a";
 const mockDeleteEntry = jest.fn();

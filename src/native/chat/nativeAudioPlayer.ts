@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from "expo-audio";
 
-import type { AudioPlayer, PlaybackStatus } from "../platform/chatMedia";
+import type { AudioPlayer, PlaybackStatus } from "../../platform/chatMedia";
 
 const STATUS_INTERVAL_MS = 100;
 

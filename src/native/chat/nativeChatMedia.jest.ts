@@ -1,6 +1,6 @@
 import { expect, it, jest } from "@jest/globals";
 
-import { createNativeChatMedia } from "./chatMedia";
+import { createNativeChatMedia } from "./nativeChatMedia";
 
 const mockDeletedUris: string[] = [];
 

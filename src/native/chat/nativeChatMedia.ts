@@ -1,10 +1,10 @@
 import { Directory, Paths } from "expo-file-system";
 import { Share } from "react-native";
 
-import type { ChatMedia } from "../platform/chatMedia";
-import { nativeAudioPlayer } from "./audioPlayer";
-import { nativeAudioRecorder } from "./audioRecorder";
-import { nativeMediaPicker } from "./mediaPicker";
+import type { ChatMedia } from "../../platform/chatMedia";
+import { nativeAudioPlayer } from "./nativeAudioPlayer";
+import { nativeAudioRecorder } from "./nativeAudioRecorder";
+import { nativeMediaPicker } from "./nativeMediaPicker";
 
 /** Where expo-audio records on iOS and on Android, and where expo-image-picker writes on both. */
 const PLAINTEXT_DIRECTORY_NAMES = ["ExpoAudio", "Audio", "ImagePicker"];

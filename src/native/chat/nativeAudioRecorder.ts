@@ -8,7 +8,7 @@ import {
 import { File } from "expo-file-system";
 import { Platform } from "react-native";
 
-import type { AudioRecorder } from "../platform/chatMedia";
+import type { AudioRecorder } from "../../platform/chatMedia";
 
 const SILENCE_DB = -160;
 

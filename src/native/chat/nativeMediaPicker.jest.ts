@@ -1,7 +1,7 @@
 import { beforeEach, expect, it, jest } from "@jest/globals";
 import { launchCameraAsync, launchImageLibraryAsync, type ImagePickerAsset } from "expo-image-picker";
 
-import { nativeMediaPicker } from "./mediaPicker";
+import { nativeMediaPicker } from "./nativeMediaPicker";
 
 const mockTemporaryEntries = ["capture", "81234__AB.MOV", "app.lanyard-Inbox"].map((name) => ({
   name,
@@ -55,7 +55,7 @@ it("rounds the fractional duration that iOS reports", async () => {
   expect(media).toMatchObject({ kind: "video", mimeType: "video/quicktime", durationMs: 1533 });
 });
 
-it("never hands over a provider's original", async () => {
+it("never returns a provider's original", async () => {
   expect(await pickAssets({ type: null, uri: "content://provider/1" })).toEqual([]);
 });
 

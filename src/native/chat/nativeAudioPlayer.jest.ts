@@ -1,7 +1,7 @@
 import { beforeEach, expect, it, jest } from "@jest/globals";
 import { setAudioModeAsync, type AudioStatus } from "expo-audio";
 
-import { nativeAudioPlayer } from "./audioPlayer";
+import { nativeAudioPlayer } from "./nativeAudioPlayer";
 
 const mockPlayer = {
   addListener: jest.fn((_name: string, _listener: (status: Partial<AudioStatus>) => void) => ({
