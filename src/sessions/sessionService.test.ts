@@ -190,11 +190,11 @@ test("a control frame is written before queued chunks", async () => {
 test("a frame handler that throws is logged and the session stays up", async () => {
   const [first, second] = await createConnectedDevices();
   second.sessions.subscribeToFrames(profileFrame, () => {
-    throw new Error("handler failure");
+    throw Object.assign(new Error("handler failure"), { code: "EHANDLER" });
   });
 
   await first.identity.setDisplayName("Renamed");
-  await waitUntil(() => second.logLines.some((line) => line.includes("handler failure")));
+  await waitUntil(() => second.logLines.some((line) => line.endsWith("failed: EHANDLER")));
 
   expect(second.sessions.getSession(first.id)).toBeDefined();
 });
