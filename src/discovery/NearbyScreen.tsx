@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { NoNetworkBanner } from "../sessions/ui/NoNetworkBanner";
+import { useConnect } from "../sessions/useConnect";
 import { Button } from "../ui/Button";
 import { Screen } from "../ui/Screen";
 import { SectionLabel } from "../ui/SectionLabel";
@@ -25,6 +26,7 @@ import { useOnRequestArrival } from "./ui/useOnRequestArrival";
 export function NearbyScreen(): ReactNode {
   const { t } = useTranslation();
   const { discovery } = useServices();
+  const connect = useConnect();
   const devices = useStore(discovery.devices);
   const contentInset = { paddingBottom: useTabBarLayout().reservedHeight };
   const [openSheet, setOpenSheet] = useState<"address" | "code" | "help" | null>(null);
@@ -84,7 +86,7 @@ export function NearbyScreen(): ReactNode {
           }
         />
       )}
-      <ConnectByIpSheet isOpen={openSheet === "address"} onClose={closeSheet} />
+      <ConnectByIpSheet isOpen={openSheet === "address"} onClose={closeSheet} onConnect={connect} />
       <ConnectCodeSheet isOpen={openSheet === "code"} onClose={closeSheet} />
       <DiscoveryHelpSheet
         isOpen={openSheet === "help"}

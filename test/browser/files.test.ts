@@ -119,6 +119,26 @@ describe("sending", () => {
     await expectReceivedPaths(page, TABLET, ["a.txt"]);
   });
 
+  it("sends a share to a device that is reached by its IP address", async () => {
+    const page = await openPhone();
+    const address = await page.evaluate(async (name) => {
+      const device = await preview.addDevice(name);
+      await device.discovery.isEnabled.set(false);
+      preview.platform.incomingShares.share({ texts: ["Menu"] });
+      return device.platform.address;
+    }, TABLET);
+    await page.getByLabel("Shared text.txt").waitFor();
+
+    await clickButton(page, "Can’t find a device?");
+    await clickButton(page, "Connect by IP");
+    await page.getByLabel("IP address").fill(address);
+    await clickButton(page, "Connect");
+    await acceptConnection(page, TABLET);
+    await answerOffer(page, TABLET);
+
+    await expectReceivedPaths(page, TABLET, ["Shared text.txt"]);
+  });
+
   it("discards a share when the user leaves the share screen", async () => {
     const page = await openPhone();
     await page.evaluate(() => preview.platform.incomingShares.share({ texts: ["Menu"] }));

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { DEFAULT_PORT } from "../../common/limits";
 import { createStore, type Store } from "../../common/store";
-import { useConnect } from "../../sessions/useConnect";
+import type { ConnectTarget } from "../../sessions/sessionTypes";
 import { Button } from "../../ui/Button";
 import { Sheet } from "../../ui/Sheet";
 import { TextField } from "../../ui/TextField";
@@ -18,21 +18,31 @@ interface Draft {
   port: string;
 }
 
-export function ConnectByIpSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }): ReactNode {
+interface ConnectByIpSheetProps {
+  isOpen: boolean;
+  onClose(): void;
+  /** Called with a valid address, after `onClose`. */
+  onConnect(target: ConnectTarget): void;
+}
+
+export function ConnectByIpSheet({ isOpen, onClose, onConnect }: ConnectByIpSheetProps): ReactNode {
   const { t } = useTranslation();
   // The draft outlives the sheet, so that a mistyped address can be corrected after a failed attempt.
   const [draftStore] = useState(() => createStore<Draft>({ address: "", port: String(DEFAULT_PORT) }));
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t("discovery.connectByIp")}>
-      <AddressForm draftStore={draftStore} onClose={onClose} />
+      <AddressForm draftStore={draftStore} onClose={onClose} onConnect={onConnect} />
     </Sheet>
   );
 }
 
-function AddressForm({ draftStore, onClose }: { draftStore: Store<Draft>; onClose(): void }): ReactNode {
+interface AddressFormProps extends Omit<ConnectByIpSheetProps, "isOpen"> {
+  draftStore: Store<Draft>;
+}
+
+function AddressForm({ draftStore, onClose, onConnect }: AddressFormProps): ReactNode {
   const { t } = useTranslation();
   const { platform, sessions } = useServices();
-  const connect = useConnect();
   const draft = useStore(draftStore);
   const [inputError, setInputError] = useState<EndpointInputError | null>(null);
 
@@ -48,7 +58,7 @@ function AddressForm({ draftStore, onClose }: { draftStore: Store<Draft>; onClos
     const routeError = findRouteError(endpoint, platform.lanMonitor.get(), sessions.listeningPort.get());
     if (routeError) return setInputError({ field: "address", error: routeError });
     onClose();
-    void connect({ kind: "address", endpoint });
+    onConnect({ kind: "address", endpoint });
   }
 
   function getErrorText(field: keyof Draft): string | null {

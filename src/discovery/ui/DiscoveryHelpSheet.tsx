@@ -12,7 +12,7 @@ import { Text } from "../../ui/Text";
 export interface DiscoveryHelpSheetProps {
   isOpen: boolean;
   onClose(): void;
-  onShowCode(): void;
+  onShowCode?(): void;
   onConnectByIp(): void;
 }
 
@@ -30,11 +30,11 @@ export function DiscoveryHelpSheet({
         {t("discovery.help.direct")}
       </Text>
       <ButtonStack>
-        <Button label={t("discovery.showMyCode")} icon={QrCodeIcon} onPress={onShowCode} />
+        {onShowCode && <Button label={t("discovery.showMyCode")} icon={QrCodeIcon} onPress={onShowCode} />}
         <Button
           label={t("discovery.connectByIp")}
           icon={PlusIcon}
-          variant="neutral"
+          variant={onShowCode ? "neutral" : "primary"}
           onPress={onConnectByIp}
         />
       </ButtonStack>

@@ -7,9 +7,11 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { ConnectByIpSheet } from "../../discovery/ui/ConnectByIpSheet";
+import { DiscoveryHelpSheet } from "../../discovery/ui/DiscoveryHelpSheet";
 import { NearbyEmptyState } from "../../discovery/ui/NearbyEmptyState";
 import { formatBytes } from "../../i18n/format";
-import { ConnectionHelp } from "../../sessions/ui/ConnectionHelp";
+import type { ConnectTarget } from "../../sessions/sessionTypes";
 import { FileNameList } from "../../transfers/ui/FileNameList";
 import { joinFacts } from "../../transfers/ui/transferText";
 import { Banner } from "../../ui/Banner";
@@ -19,7 +21,6 @@ import { goBack } from "../../ui/navigation";
 import { PageHeader } from "../../ui/PageHeader";
 import { Screen } from "../../ui/Screen";
 import { SectionLabel } from "../../ui/SectionLabel";
-import { Sheet } from "../../ui/Sheet";
 import { Text } from "../../ui/Text";
 import { SPACING } from "../../ui/theme";
 import { useServices } from "../../ui/useServices";
@@ -83,8 +84,10 @@ export function ShareScreen(): ReactNode {
 function TargetList({ share }: { share: ReadyShare }): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { peers, sessions, discovery } = useServices();
-  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const { peers, sessions, discovery, sharing } = useServices();
+  const [openSheet, setOpenSheet] = useState<"address" | "help" | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const showHelp = (): void => setOpenSheet("help");
   const activeSessions = useStore(sessions.active);
   const nearbyDevices = useStore(discovery.devices);
   const allowedPeers = [...useStore(peers.all).values()].filter(
@@ -93,6 +96,13 @@ function TargetList({ share }: { share: ReadyShare }): ReactNode {
   const targets = listShareTargets(allowedPeers, (peerId) => activeSessions.has(peerId), nearbyDevices);
   const isAnyReachable = targets.some(({ section }) => section !== "saved");
   const { files, totalBytes, unreadableCount } = share;
+
+  async function sendToAddress(target: ConnectTarget): Promise<void> {
+    const result = await sessions.connect(target);
+    const peer = result.status === "connected" && peers.getPeer(result.session.peerId);
+    if (peer)
+      await sharing.sendTo({ fingerprint: peer.fingerprint, target: { kind: "peer", peerId: peer.id } });
+  }
 
   return (
     <>
@@ -124,16 +134,30 @@ function TargetList({ share }: { share: ReadyShare }): ReactNode {
           </View>
         }
         ListFooterComponent={
-          isAnyReachable ? null : <NearbyEmptyState onShowHelp={() => setIsHelpOpen(true)} />
+          isAnyReachable ? (
+            <Button
+              label={t("discovery.help.title")}
+              variant="ghost"
+              size="medium"
+              onPress={showHelp}
+              style={styles.helpButton}
+            />
+          ) : (
+            <NearbyEmptyState onShowHelp={showHelp} />
+          )
         }
       />
-      <Sheet isOpen={isHelpOpen} title={t("discovery.help.title")} onClose={() => setIsHelpOpen(false)}>
-        <ConnectionHelp />
-      </Sheet>
+      <DiscoveryHelpSheet
+        isOpen={openSheet === "help"}
+        onClose={closeSheet}
+        onConnectByIp={() => setOpenSheet("address")}
+      />
+      <ConnectByIpSheet isOpen={openSheet === "address"} onClose={closeSheet} onConnect={sendToAddress} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  helpButton: { alignSelf: "center", marginTop: SPACING.md },
   summary: { gap: SPACING.sm, paddingVertical: SPACING.sm, paddingHorizontal: SPACING.lg },
 });
