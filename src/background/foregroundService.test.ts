@@ -115,7 +115,7 @@ describe("during a transfer", () => {
     await waitUntil(() => service.status?.progressPercent === 40);
     expect(service.status).toEqual({
       title: "Transferring files",
-      body: "40% · 1 MB of 2.6 MB",
+      body: "40% · 1\u00a0MB of 2.6\u00a0MB",
       progressPercent: 40,
       holdsLocks: true,
       usesMicrophone: false,

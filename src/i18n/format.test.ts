@@ -20,15 +20,15 @@ afterEach(async () => {
 });
 
 test.each([
-  [0, "0 B"],
-  [999, "999 B"],
-  [1000, "1 KB"],
-  [1540, "1.5 KB"],
-  [123_456, "123 KB"],
-  [999_499, "999 KB"],
-  [999_500, "1 MB"],
-  [4.2e9, "4.2 GB"],
-  [2e15, "2,000 TB"],
+  [0, "0\u00a0B"],
+  [999, "999\u00a0B"],
+  [1000, "1\u00a0KB"],
+  [1540, "1.5\u00a0KB"],
+  [123_456, "123\u00a0KB"],
+  [999_499, "999\u00a0KB"],
+  [999_500, "1\u00a0MB"],
+  [4.2e9, "4.2\u00a0GB"],
+  [2e15, "2,000\u00a0TB"],
 ])("%d bytes read as %s", (byteCount, expectedText) => {
   expect(formatBytes(byteCount)).toBe(expectedText);
 });

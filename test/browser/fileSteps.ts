@@ -44,6 +44,17 @@ export function offerFiles(
   );
 }
 
+export function offerPhotos(page: Page, deviceName: string, photoCount: number) {
+  return page.evaluate(
+    async (offer) => {
+      const { transfers, platform } = preview.devices[offer.deviceName];
+      const photos = await preview.samples.createSamplePhotos(platform.fileSystem, offer.photoCount);
+      transfers.send([preview.phone.identity.deviceId], photos);
+    },
+    { deviceName, photoCount },
+  );
+}
+
 /** Makes the connected `preview.devices[deviceName]` answer its first offer. */
 export async function answerOffer(
   page: Page,

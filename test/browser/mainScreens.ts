@@ -1,6 +1,6 @@
 import type { Page } from "playwright-core";
 
-import { offerFiles, waitForReceivedCount } from "./fileSteps";
+import { offerFiles, offerPhotos, waitForReceivedCount } from "./fileSteps";
 import {
   addKnownDevice,
   addNearbyDevices,
@@ -78,17 +78,6 @@ async function exchangeMessages(page: Page, peerName: string) {
       { peerName, direction, content },
     );
   }
-}
-
-function offerPhotos(page: Page, peerName: string, photoCount: number) {
-  return page.evaluate(
-    async (offer) => {
-      const { transfers, platform } = preview.devices[offer.peerName];
-      const photos = await preview.samples.createSamplePhotos(platform.fileSystem, offer.photoCount);
-      transfers.send([preview.phone.identity.deviceId], photos);
-    },
-    { peerName, photoCount },
-  );
 }
 
 /** Fills a phone with realistic content, and calls `visit` on each screen in the order of `MAIN_SCREEN_NAMES`. */

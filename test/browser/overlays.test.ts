@@ -36,6 +36,7 @@ test("a sheet hides an earlier sheet from screen readers", async () => {
 test("a touch on a toast reaches the control beneath it", async () => {
   const page = await openPhone();
   const peerId = await addConnectedDevice(page, "Kitchen tablet");
+  await waitForNoSheet(page);
   const button = await getBox(page.getByRole("button", { name: "Connect by IP" }));
   await page.evaluate((id) => preview.phone.peers.saveDevice(id), peerId);
   await page.getByRole("alert").waitFor();

@@ -6,6 +6,8 @@ import { DISPLAY_VARIANTS, runWithVariant, type VariantName } from "../browser/d
 
 const ANIMATION_SETTLE_MS = 500;
 const THEME_SETTLE_MS = 200;
+/** A sheet animates once for the new window size, and again for its new content height. */
+const LAYOUT_SETTLE_MS = 1200;
 
 function parseVariantName(name: string) {
   if (name in DISPLAY_VARIANTS) return name as VariantName;
@@ -27,7 +29,7 @@ export async function captureScreen(
     const isColorScheme = "colorScheme" in DISPLAY_VARIANTS[variantName];
     const basePath = `screenshots/${variantName}/${name}`;
     await runWithVariant(page, variantName, async () => {
-      await page.waitForTimeout(isColorScheme ? THEME_SETTLE_MS : ANIMATION_SETTLE_MS);
+      await page.waitForTimeout(isColorScheme ? THEME_SETTLE_MS : LAYOUT_SETTLE_MS);
       await page.screenshot({ path: `${basePath}.png`, scale: isColorScheme ? "device" : "css" });
       const findings = await page.evaluate(() => preview.auditScreen());
       await (findings.length > 0

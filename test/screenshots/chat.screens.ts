@@ -116,7 +116,7 @@ it("captures photos and videos", async () => {
     },
     await page.evaluate(() => preview.phone.identity.deviceId),
   );
-  await page.getByText(/[3-9](\.\d)? MB of 24 MB/).waitFor();
+  await page.getByText(/[3-9](\.\d)?\sMB of 24\sMB/).waitFor();
   await captureScreen(page, "chat-receiving");
 
   await page.evaluate((id) => preview.phone.sessions.disconnect(id), peerId);

@@ -5,6 +5,7 @@ import {
   answerOffer,
   createTextFile,
   offerFiles,
+  offerPhotos,
   pauseGallery,
   pickFiles,
   sendMissingFile,
@@ -39,17 +40,6 @@ async function openFilesSegment(deviceName = TABLET) {
   return { page, peerId };
 }
 
-function offerPhotos(page: Page, photoCount: number) {
-  return page.evaluate(
-    async (offer) => {
-      const { transfers, platform } = preview.devices[offer.deviceName];
-      const photos = await preview.samples.createSamplePhotos(platform.fileSystem, offer.photoCount);
-      transfers.send([preview.phone.identity.deviceId], photos);
-    },
-    { deviceName: TABLET, photoCount },
-  );
-}
-
 function sendFile(page: Page, peerId: string, name: string, sizeBytes: number) {
   return page.evaluate(
     (file) => {
@@ -72,7 +62,7 @@ it("receiving", async () => {
   await captureAfterText(page, "wants to send 1 file", "files-offer-single");
   await clickButton(page, "Accept");
   await waitForReceivedCount(page, 1);
-  await offerPhotos(page, 4);
+  await offerPhotos(page, TABLET, 4);
   await captureAfterText(page, "wants to send 4 files", "files-offer-photos");
   await clickButton(page, "Accept");
   await waitForReceivedCount(page, 5);
@@ -102,7 +92,7 @@ it("receiving", async () => {
   );
   await captureAfterText(page, "wants to send 3 files", "files-offer-folder");
   await clickButton(page, "Accept");
-  await captureAfterText(page, /^[2-9]\d% · .* of 64 MB/, "files-transferring");
+  await captureAfterText(page, /^[2-9]\d% · .* of 64\sMB/, "files-transferring");
   await page.evaluate(
     (name) => preview.devices[name].sessions.disconnect(preview.phone.identity.deviceId),
     TABLET,
@@ -177,7 +167,7 @@ it("text at 200%", async () => {
   await offerFiles(page, TABLET, { [LONG_FILE_NAME]: 90_000, "Beach day.mov": 64_000_000 });
   await captureAfterText(page, "wants to send", "files-offer-large-text");
   await clickButton(page, "Accept");
-  await captureAfterText(page, /^[1-9]\d% · .* of 64 MB/, "files-transferring-large-text");
+  await captureAfterText(page, /^[1-9]\d% · .* of 64\sMB/, "files-transferring-large-text");
   await clickButton(page, `More for ${LONG_FILE_NAME}`);
   await captureAfterText(page, "SHA-256", "files-details-large-text");
   await clickButton(page, "Save to a folder");
@@ -200,7 +190,7 @@ it("received files", async () => {
   });
   await offerFiles(page, "Office laptop", DOCUMENTS);
   await waitForReceivedCount(page, 4);
-  await offerPhotos(page, 3);
+  await offerPhotos(page, TABLET, 3);
   await captureAfterText(page, "3 files from", "received-toast");
   await page.getByRole("alert").waitFor({ state: "detached" });
   await captureScreen(page, "received-list");

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { formatDay } from "../../i18n/format";
 import { Avatar } from "../../ui/Avatar";
 import { Text } from "../../ui/Text";
-import { SPACING } from "../../ui/theme";
+import { MIN_TOUCH_TARGET, SPACING } from "../../ui/theme";
 import { useNow } from "../../ui/useNow";
 import { createThemedStyles, useTheme } from "../../ui/useTheme";
 import type { Message } from "../chatTypes";
@@ -57,6 +57,8 @@ export const MessageRow = memo(function MessageRow(row: GroupedMessage): ReactNo
 });
 
 function DayLabel({ timestamp }: { timestamp: number }): ReactNode {
+  // Renders again when the language changes, which `formatDay` reads.
+  useTranslation();
   const now = useNow(DAY_REFRESH_MS);
   return (
     <Text variant="chip" color="muted" role="heading" isCentered style={useStyles().dayLabel}>
@@ -107,7 +109,12 @@ const useStyles = createThemedStyles(({ colors, tones, scheme }) => ({
   peerBubble: { backgroundColor: scheme === "dark" ? colors.raised : colors.surface },
   ownTail: { borderBottomRightRadius: TAIL_RADIUS },
   peerTail: { borderBottomLeftRadius: TAIL_RADIUS },
-  text: { minWidth: 44, paddingVertical: 11, paddingHorizontal: 14 },
+  text: {
+    minWidth: MIN_TOUCH_TARGET,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: 11,
+    paddingHorizontal: 14,
+  },
   unreadable: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   unreadableText: { flexShrink: 1 },
   ownFooter: { alignItems: "flex-end", paddingRight: SPACING.xs },

@@ -41,11 +41,11 @@ export const common = {
     withUnread_other: "{{tab}}, {{count, number}} unread messages",
   },
   units: {
-    byte: "{{value}} B",
-    kilobyte: "{{value}} KB",
-    megabyte: "{{value}} MB",
-    gigabyte: "{{value}} GB",
-    terabyte: "{{value}} TB",
+    byte: "{{value}}\u00a0B",
+    kilobyte: "{{value}}\u00a0KB",
+    megabyte: "{{value}}\u00a0MB",
+    gigabyte: "{{value}}\u00a0GB",
+    terabyte: "{{value}}\u00a0TB",
   },
   permissionPrompt: {
     microphone: {

@@ -40,11 +40,11 @@ export const common: Catalogue["common"] = {
     withUnread_other: "{{tab}}, 읽지 않은 메시지 {{count, number}}개",
   },
   units: {
-    byte: "{{value}} B",
-    kilobyte: "{{value}} KB",
-    megabyte: "{{value}} MB",
-    gigabyte: "{{value}} GB",
-    terabyte: "{{value}} TB",
+    byte: "{{value}}\u00a0B",
+    kilobyte: "{{value}}\u00a0KB",
+    megabyte: "{{value}}\u00a0MB",
+    gigabyte: "{{value}}\u00a0GB",
+    terabyte: "{{value}}\u00a0TB",
   },
   permissionPrompt: {
     microphone: {

@@ -42,7 +42,9 @@ it.each([
 });
 
 it("shows the speed and the time left", () => {
-  expect(formatRate({ ...IDLE, bytesPerSecond: 12_500_000, remainingMs: 3000 })).toBe("12.5 MB/s · 3 s left");
+  expect(formatRate({ ...IDLE, bytesPerSecond: 12_500_000, remainingMs: 3000 })).toBe(
+    "12.5\u00a0MB/s · 3 s left",
+  );
 });
 
 describe("formatActivity", () => {
