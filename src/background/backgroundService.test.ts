@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from "vitest";
 import { createFakeKeepAwake } from "../../dev/fakeBackgroundExecution";
 import { createVideoFile, startStalledTransfer } from "../../test/support/backgroundActivity";
 import { installFakeClock } from "../../test/support/fakeClock";
-import { createFakeNetwork } from "../../test/support/fakeSocketPair";
+import { createFakeNetwork } from "../../test/support/fakeNetwork";
 import { createSavedDevicePair } from "../../test/support/savedDevicePair";
 import { createConnectedDevices, disconnectDevices, waitForRequest } from "../../test/support/testDevice";
 import { acceptNextOffer } from "../../test/support/transferHelpers";

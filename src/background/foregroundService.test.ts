@@ -4,7 +4,7 @@ import { createFakeForegroundService } from "../../dev/fakeBackgroundExecution";
 import { startStalledTransfer } from "../../test/support/backgroundActivity";
 import { connectCall } from "../../test/support/callDevice";
 import { installFakeClock } from "../../test/support/fakeClock";
-import { createFakeNetwork } from "../../test/support/fakeSocketPair";
+import { createFakeNetwork } from "../../test/support/fakeNetwork";
 import { connectDevices, createTestDevice, requestConnection } from "../../test/support/testDevice";
 import { waitUntil } from "../../test/support/waitUntil";
 import { createStore } from "../common/store";

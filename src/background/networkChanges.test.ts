@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 import { createMemoryDiscoveryNetwork } from "../../dev/memoryDiscovery";
 import { startStalledTransfer } from "../../test/support/backgroundActivity";
 import { connectCall } from "../../test/support/callDevice";
-import { createFakeNetwork } from "../../test/support/fakeSocketPair";
+import { createFakeNetwork } from "../../test/support/fakeNetwork";
 import { connectDevices, createTestDevice, waitForRequest } from "../../test/support/testDevice";
 import { waitUntil } from "../../test/support/waitUntil";
 import type { LanInterface } from "../platform/lanMonitor";

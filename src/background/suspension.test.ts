@@ -9,7 +9,7 @@ import {
 } from "../../test/support/backgroundActivity";
 import { connectCall } from "../../test/support/callDevice";
 import { installFakeClock } from "../../test/support/fakeClock";
-import { createFakeNetwork } from "../../test/support/fakeSocketPair";
+import { createFakeNetwork } from "../../test/support/fakeNetwork";
 import { createConnectedDevices, waitForRequest } from "../../test/support/testDevice";
 import { waitUntil } from "../../test/support/waitUntil";
 

@@ -9,7 +9,7 @@ import {
   ringDevice,
   waitForCallState,
 } from "../../test/support/callDevice";
-import { deliverText, listTexts } from "../../test/support/chatSupport";
+import { deliverText, listTexts } from "../../test/support/chatHelpers";
 import { connectDevices } from "../../test/support/testDevice";
 import { completeTransfer, createSource, listTransfers } from "../../test/support/transferHelpers";
 import { waitUntil } from "../../test/support/waitUntil";

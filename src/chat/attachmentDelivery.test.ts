@@ -13,7 +13,7 @@ import {
   sendPhoto,
   waitForStatus,
   writeCacheFile,
-} from "../../test/support/chatSupport";
+} from "../../test/support/chatHelpers";
 import { installFakeClock } from "../../test/support/fakeClock";
 import { connectDevices, createConnectedDevices, disconnectDevices } from "../../test/support/testDevice";
 import { waitUntil } from "../../test/support/waitUntil";

@@ -12,7 +12,7 @@ import {
   sendPhoto,
   waitForStatus,
   writeCacheFile,
-} from "../../test/support/chatSupport";
+} from "../../test/support/chatHelpers";
 import { createConnectedDevices, disconnectDevices } from "../../test/support/testDevice";
 import type { AttachmentContent } from "../protocol/chatFrames";
 

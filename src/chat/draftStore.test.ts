@@ -8,7 +8,7 @@ import {
   listAttachmentFiles,
   listCacheFiles,
   listTexts,
-} from "../../test/support/chatSupport";
+} from "../../test/support/chatHelpers";
 import { createConnectedDevices } from "../../test/support/testDevice";
 
 async function createDeviceWithDraft(text = "Unsent words") {

@@ -1,6 +1,6 @@
 import { expect, it, vi } from "vitest";
 
-import { deliverText, listMessages, waitForStatus } from "../../test/support/chatSupport";
+import { deliverText, listMessages, waitForStatus } from "../../test/support/chatHelpers";
 import { createConnectedDevices } from "../../test/support/testDevice";
 
 async function deliverWhileDiskIsFull() {

@@ -3,7 +3,7 @@ import path from "node:path";
 
 import { expect, it } from "vitest";
 
-import { createPickedPhoto, listAttachmentFiles, sendPhoto } from "../../test/support/chatSupport";
+import { createPickedPhoto, listAttachmentFiles, sendPhoto } from "../../test/support/chatHelpers";
 import { createConnectedDevices } from "../../test/support/testDevice";
 import { createId } from "../common/createId";
 import { buildMessageKey } from "./message";

@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 import { expect, it } from "vitest";
 
-import { listMessages, sendPhoto } from "../../test/support/chatSupport";
-import { createFakeNetwork } from "../../test/support/fakeSocketPair";
+import { listMessages, sendPhoto } from "../../test/support/chatHelpers";
+import { createFakeNetwork } from "../../test/support/fakeNetwork";
 import { connectDevices, createConnectedDevices } from "../../test/support/testDevice";
 import { waitUntil } from "../../test/support/waitUntil";
 

@@ -8,7 +8,7 @@ import {
   listMessages,
   listTexts,
   waitForStatus,
-} from "../../test/support/chatSupport";
+} from "../../test/support/chatHelpers";
 import { installFakeClock } from "../../test/support/fakeClock";
 import { connectDevices, createConnectedDevices, disconnectDevices } from "../../test/support/testDevice";
 import { waitUntil } from "../../test/support/waitUntil";

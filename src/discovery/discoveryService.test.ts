@@ -6,7 +6,7 @@ import {
   waitForNearbyDevice,
 } from "../../test/support/discoveryNetwork";
 import { installFakeClock } from "../../test/support/fakeClock";
-import { createFakeNetwork } from "../../test/support/fakeSocketPair";
+import { createFakeNetwork } from "../../test/support/fakeNetwork";
 import { createLoopbackAddress } from "../../test/support/loopbackAddress";
 import { connectDevices, type TestDevice } from "../../test/support/testDevice";
 import { waitUntil } from "../../test/support/waitUntil";

@@ -6,7 +6,7 @@ import {
   listNearbyNames,
   waitForNearbyDevice,
 } from "../../test/support/discoveryNetwork";
-import { createFakeNetwork } from "../../test/support/fakeSocketPair";
+import { createFakeNetwork } from "../../test/support/fakeNetwork";
 import { createLoopbackAddress } from "../../test/support/loopbackAddress";
 import { openRawConnection } from "../../test/support/rawConnection";
 import {

@@ -2,7 +2,7 @@ import { beforeEach, expect, it, vi } from "vitest";
 
 import { createFakeInvitationNetwork } from "../../dev/fakeInvitationChannel";
 import { installFakeClock } from "../../test/support/fakeClock";
-import { createFakeNetwork } from "../../test/support/fakeSocketPair";
+import { createFakeNetwork } from "../../test/support/fakeNetwork";
 import { createSavedDevicePair } from "../../test/support/savedDevicePair";
 import { requestConnection, waitForRequest } from "../../test/support/testDevice";
 import { waitUntil } from "../../test/support/waitUntil";

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { expect, it } from "vitest";
 
-import { createFakeNetwork } from "../../test/support/fakeSocketPair";
+import { createFakeNetwork } from "../../test/support/fakeNetwork";
 import { createSavedDevicePair, deliverInvitation } from "../../test/support/savedDevicePair";
 import type { TestDevice } from "../../test/support/testDevice";
 

@@ -1,5 +1,5 @@
 import type { Platform } from "../platform/platform";
-import { nativeAesGcm } from "./aesGcm";
+import { nativeAesGcm } from "./nativeAesGcm";
 import { createNativeCallMedia } from "./calls/nativeCallMedia";
 import { createNativeCallTones } from "./calls/nativeCallTones";
 import { createNativeSystemCalls } from "./calls/nativeSystemCalls";

@@ -3,7 +3,7 @@ import { expect, onTestFinished, test, vi } from "vitest";
 import { createNodeSockets } from "../../dev/peer/adapters/nodeSockets";
 import { createDeviceWithSecrets } from "../../test/support/deviceWithSecrets";
 import { installFakeClock } from "../../test/support/fakeClock";
-import { createFakeNetwork } from "../../test/support/fakeSocketPair";
+import { createFakeNetwork } from "../../test/support/fakeNetwork";
 import { createLoopbackAddress } from "../../test/support/loopbackAddress";
 import { openRawConnection } from "../../test/support/rawConnection";
 import {

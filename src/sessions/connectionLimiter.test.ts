@@ -1,7 +1,7 @@
 import { expect, test, vi } from "vitest";
 
 import { installFakeClock } from "../../test/support/fakeClock";
-import { FakeSocket } from "../../test/support/fakeSocketPair";
+import { FakeSocket } from "../../test/support/fakeNetwork";
 import { ConnectionLimiter } from "./connectionLimiter";
 import { FrameConnection } from "./frameConnection";
 

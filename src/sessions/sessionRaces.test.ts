@@ -1,7 +1,7 @@
 import { expect, test, vi } from "vitest";
 
 import { installFakeClock } from "../../test/support/fakeClock";
-import { createFakeNetwork } from "../../test/support/fakeSocketPair";
+import { createFakeNetwork } from "../../test/support/fakeNetwork";
 import { createLoopbackAddress } from "../../test/support/loopbackAddress";
 import {
   connectDevices,

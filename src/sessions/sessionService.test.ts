@@ -4,7 +4,7 @@ import net from "node:net";
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import { installFakeClock } from "../../test/support/fakeClock";
-import { createFakeNetwork } from "../../test/support/fakeSocketPair";
+import { createFakeNetwork } from "../../test/support/fakeNetwork";
 import { createLoopbackAddress } from "../../test/support/loopbackAddress";
 import {
   connectDevices,

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { createFakeNetwork } from "../../test/support/fakeSocketPair";
+import { createFakeNetwork } from "../../test/support/fakeNetwork";
 import { connectDevices, createTestDevice } from "../../test/support/testDevice";
 import {
   CHUNK,

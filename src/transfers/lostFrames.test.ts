@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import { expect, test, vi } from "vitest";
 
 import { installFakeClock } from "../../test/support/fakeClock";
-import type { FakeSocket } from "../../test/support/fakeSocketPair";
+import type { FakeSocket } from "../../test/support/fakeNetwork";
 import { connectDevices, type TestDevice } from "../../test/support/testDevice";
 import {
   CHUNK,

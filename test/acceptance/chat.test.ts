@@ -11,8 +11,8 @@ import {
   readAttachment,
   sendPhoto,
   waitForStatus,
-} from "../support/chatSupport";
-import type { FakeSocket } from "../support/fakeSocketPair";
+} from "../support/chatHelpers";
+import type { FakeSocket } from "../support/fakeNetwork";
 import { createConnectedDevices } from "../support/testDevice";
 
 const TEXT = "The spare key is under the third pot";

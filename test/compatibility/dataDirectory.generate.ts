@@ -9,8 +9,8 @@ import {
   sendPhoto,
   waitForStatus,
   writeCacheFile,
-} from "../support/chatSupport";
-import { createFakeNetwork } from "../support/fakeSocketPair";
+} from "../support/chatHelpers";
+import { createFakeNetwork } from "../support/fakeNetwork";
 import { recordReceivedTokens } from "../support/savedDevicePair";
 import { connectDevices, disconnectDevices, type TestDevice } from "../support/testDevice";
 import { CHUNK, completeTransfer, getBatch, startTransfer } from "../support/transferHelpers";

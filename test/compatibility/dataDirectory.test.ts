@@ -8,7 +8,7 @@ import { createNodePlatform } from "../../dev/peer/createNodePlatform";
 import { InvitationTokens } from "../../src/invitations/invitationTokens";
 import { createServices, type Services } from "../../src/shell/createServices";
 import type { EncryptedRow } from "../../src/storage/recordCipher";
-import { listFiles } from "../support/chatSupport";
+import { listFiles } from "../support/chatHelpers";
 import { createTemporaryDirectory } from "../support/temporaryDirectory";
 import { setFixtureTime } from "./fixtureDevices";
 import { DEVICE_FIXTURE_DIRECTORY } from "./fixturePaths";

@@ -5,8 +5,8 @@ import { it, vi } from "vitest";
 
 import { deriveSessionKeys } from "../../src/protocol/handshake";
 import { connectCall, waitForCallState } from "../support/callDevice";
-import { deliverText } from "../support/chatSupport";
-import { createFakeNetwork, FakeSocket } from "../support/fakeSocketPair";
+import { deliverText } from "../support/chatHelpers";
+import { createFakeNetwork, FakeSocket } from "../support/fakeNetwork";
 import { recordReceivedTokens } from "../support/savedDevicePair";
 import { connectDevices, disconnectDevices } from "../support/testDevice";
 import { completeTransfer, waitForOffer, waitForState } from "../support/transferHelpers";

@@ -6,7 +6,7 @@ import { onTestFinished, vi } from "vitest";
 
 import { createJsonFileStore } from "../../dev/peer/adapters/jsonFileStore";
 import { DEVICE_SECRETS_KEY } from "../../src/storage/deviceSecrets";
-import type { createFakeNetwork } from "../support/fakeSocketPair";
+import type { createFakeNetwork } from "../support/fakeNetwork";
 import { createTemporaryDirectory } from "../support/temporaryDirectory";
 import { createTestDevice, type TestDevice } from "../support/testDevice";
 

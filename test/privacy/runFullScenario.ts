@@ -1,5 +1,5 @@
 import { connectCall, waitForCallState } from "../support/callDevice";
-import { deliverText, readAttachment, sendPhoto, waitForStatus } from "../support/chatSupport";
+import { deliverText, readAttachment, sendPhoto, waitForStatus } from "../support/chatHelpers";
 import { createDiscoveryNetwork, waitForNearbyDevice } from "../support/discoveryNetwork";
 import { deliverInvitation, saveEachOther } from "../support/savedDevicePair";
 import { connectDevices, disconnectDevices } from "../support/testDevice";

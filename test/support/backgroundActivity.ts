@@ -3,7 +3,7 @@ import { writeFileSync } from "node:fs";
 import path from "node:path";
 
 import { CHUNK_SIZE_BYTES } from "../../src/common/limits";
-import type { createFakeNetwork } from "./fakeSocketPair";
+import type { createFakeNetwork } from "./fakeNetwork";
 import { createTemporaryDirectory } from "./temporaryDirectory";
 import type { TestDevice } from "./testDevice";
 import { acceptNextOffer } from "./transferHelpers";

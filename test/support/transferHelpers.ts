@@ -4,7 +4,7 @@ import path from "node:path";
 
 import type { FileSystem } from "../../src/platform/fileSystem";
 import type { Batch, SourceFile, TransferState } from "../../src/transfers/transferTypes";
-import { createFakeNetwork } from "./fakeSocketPair";
+import { createFakeNetwork } from "./fakeNetwork";
 import { createTemporaryDirectory } from "./temporaryDirectory";
 import {
   createConnectedDevices,

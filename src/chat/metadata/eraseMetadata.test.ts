@@ -6,7 +6,7 @@ import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { createNodeFileSystem } from "../../../dev/peer/adapters/nodeFileSystem";
-import { readAttachment, sendPhoto, waitForStatus } from "../../../test/support/chatSupport";
+import { readAttachment, sendPhoto, waitForStatus } from "../../../test/support/chatHelpers";
 import { createTemporaryDirectory } from "../../../test/support/temporaryDirectory";
 import { createConnectedDevices } from "../../../test/support/testDevice";
 import { eraseMetadata } from "./eraseMetadata";

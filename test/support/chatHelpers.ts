@@ -6,7 +6,7 @@ import type { Message } from "../../src/chat/chatTypes";
 import { hasAttachment } from "../../src/chat/message";
 import { MessageRepository } from "../../src/chat/messageRepository";
 import type { PickedMedia } from "../../src/platform/chatMedia";
-import { createFakeNetwork } from "./fakeSocketPair";
+import { createFakeNetwork } from "./fakeNetwork";
 import { createConnectedDevices, type TestDevice } from "./testDevice";
 import { waitUntil } from "./waitUntil";
 

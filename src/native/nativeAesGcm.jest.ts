@@ -2,7 +2,7 @@ import { expect, it, jest } from "@jest/globals";
 import type * as NobleAes from "@noble/ciphers/aes.js";
 
 import { webCryptoAesGcm } from "../../dev/webCryptoAesGcm";
-import { nativeAesGcm } from "./aesGcm";
+import { nativeAesGcm } from "./nativeAesGcm";
 
 type Options = { additionalData: Uint8Array };
 
