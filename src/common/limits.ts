@@ -29,7 +29,7 @@ export const MAX_DISCOVERED_PEERS = 256;
 
 // Transfers
 export const CHUNK_SIZE_BYTES = 262_144;
-export const MAX_UNACKNOWLEDGED_CHUNKS = 8;
+export const MAX_UNACKNOWLEDGED_CHUNKS = 12;
 export const MAX_BATCH_FILE_COUNT = 100_000;
 export const MAX_PATH_DEPTH = 32;
 export const MAX_FILE_NAME_BYTES = 255;

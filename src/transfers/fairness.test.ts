@@ -12,7 +12,7 @@ import {
 import { waitUntil } from "../../test/support/waitUntil";
 import { MAX_UNACKNOWLEDGED_CHUNKS } from "../common/limits";
 
-const CHUNK_COUNT = 32;
+const CHUNK_COUNT = 36;
 
 /** Returns how many chunks the slowest stream had sent when the fastest one sent its last. */
 function countSlowestStream(streamOrder: readonly string[]) {

@@ -44,20 +44,18 @@ export class ReplyChannel {
     const positions = this.positionsByWireId.get(wireId) ?? new Map<number, number>();
     this.positionsByWireId.set(wireId, positions.set(index, chunksDone));
     this.unacknowledgedBytes += byteCount;
-    if (this.unacknowledgedBytes < ACK_INTERVAL_BYTES && positions.size < MAX_OUTSTANDING_FILES) return;
-
-    for (const [id, filePositions] of this.positionsByWireId) {
-      if (filePositions.size === 0) continue;
-      this.session.send(transferAckFrame, id, { positions: [...filePositions], verified: [] });
-    }
-    this.positionsByWireId.clear();
-    this.unacknowledgedBytes = 0;
+    if (this.unacknowledgedBytes >= ACK_INTERVAL_BYTES || positions.size >= MAX_OUTSTANDING_FILES)
+      this.sendAcks();
   }
 
+  /** Also carries the pending positions, so that small files need no `ack` of their own for them. */
   sendVerified(wireId: string, indexes: number[]): void {
     if (indexes.length === 0) return;
-    for (const index of indexes) this.positionsByWireId.get(wireId)?.delete(index);
-    this.session.send(transferAckFrame, wireId, { positions: [], verified: indexes });
+    const positions = this.positionsByWireId.get(wireId) ?? new Map<number, number>();
+    for (const index of indexes) positions.delete(index);
+    this.positionsByWireId.delete(wireId);
+    this.session.send(transferAckFrame, wireId, { positions: [...positions], verified: indexes });
+    this.sendAcks();
   }
 
   /** Rejects one file, or the whole batch if `index` is absent. */
@@ -77,6 +75,15 @@ export class ReplyChannel {
     if (!rejection || attempt > rejection.attempt) return false;
     this.sendReject(wireId, rejection, index);
     return true;
+  }
+
+  private sendAcks(): void {
+    for (const [wireId, positions] of this.positionsByWireId) {
+      if (positions.size === 0) continue;
+      this.session.send(transferAckFrame, wireId, { positions: [...positions], verified: [] });
+    }
+    this.positionsByWireId.clear();
+    this.unacknowledgedBytes = 0;
   }
 }
 
