@@ -8,7 +8,3 @@ export function getErrorCode(error: unknown): string {
   if (!(error instanceof Error)) return "unknown error";
   return "code" in error ? String(error.code) : error.name;
 }
-
-export function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
-}

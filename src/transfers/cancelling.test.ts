@@ -5,6 +5,7 @@ import {
   CHUNK,
   createSource,
   createTransferPair,
+  dropAtSixtyPercent,
   getBatch,
   hashOutputFiles,
   hashSources,
@@ -15,15 +16,6 @@ import {
   waitForBoth,
   waitForState,
 } from "../../test/support/transferHelpers";
-
-/** Drops the connection after 12 of a file's 20 chunks. */
-async function dropAtSixtyPercent() {
-  const pair = await createTransferPair();
-  const source = createSource("video.mp4", 20 * CHUNK);
-  const batchId = await pair.pauseAfterChunks([source], 12);
-  pair.getSenderSocket().drop();
-  return { ...pair, source, batchId };
-}
 
 describe("cancelling", () => {
   async function cancelMidway(side: "sender" | "receiver") {

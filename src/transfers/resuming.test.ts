@@ -18,6 +18,7 @@ import {
   CHUNK,
   createSource,
   createTransferPair,
+  dropAtSixtyPercent,
   getBatch,
   hashOutputFiles,
   hashSources,
@@ -35,15 +36,6 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 function overwriteFile(uri: string, sizeBytes: number) {
   writeFileSync(uri, randomBytes(sizeBytes));
   utimesSync(uri, 1, 1);
-}
-
-/** Drops the connection after 12 of a file's 20 chunks. */
-async function dropAtSixtyPercent() {
-  const pair = await createTransferPair();
-  const source = createSource("video.mp4", 20 * CHUNK);
-  const batchId = await pair.pauseAfterChunks([source], 12);
-  pair.getSenderSocket().drop();
-  return { ...pair, source, batchId };
 }
 
 describe("after a drop", () => {

@@ -199,7 +199,7 @@ export interface AttachmentTransfers {
    * that names the attachment, resent ones too. If `destination` exists, the transfer counts as verified.
    */
   expect(attachment: AttachmentKey & { sizeBytes: number; destination: FileUri }): void;
-  /** Stops the transfer and forgets it, with its registration and partial file. Never deletes `uri`. */
+  /** Stops the transfer and removes its record, with its registration and partial file. Never deletes `uri`. */
   cancel(attachment: AttachmentKey & { direction: Direction }): void;
   /** Null unless the transfer is running. */
   getProgress(attachment: AttachmentKey & { direction: Direction }): ReadableStore<Progress | null>;

@@ -19,6 +19,9 @@ export function checkFiles(snapshots: DeviceSnapshot[], { hashesByPath }: Ledger
     ...receivedPaths
       .filter((filePath) => !outputHashes[filePath] || outputHashes[filePath] !== hashesByPath.get(filePath))
       .map((filePath) => `${filePath} is done and does not match a source`),
+    ...receivedPaths
+      .filter((filePath, index) => receivedPaths.indexOf(filePath) !== index)
+      .map((filePath) => `${filePath} is shown more than once`),
     ...Object.keys(outputHashes)
       .filter((filePath) => !receivedPaths.includes(filePath))
       .map((filePath) => `${filePath} is in the output directory and is not shown`),

@@ -57,6 +57,14 @@ async function runSoak(devices: SoakDevice[], directory: string, options: z.infe
   const deliveredMessages = snapshots
     .flatMap(({ messages }) => messages)
     .filter(({ direction, status }) => direction === "out" && status === "delivered");
+  const deliveryCounts = {
+    "files verified": snapshots.flatMap(({ receivedPaths }) => receivedPaths).length,
+    "texts delivered": deliveredMessages.filter(({ kind }) => kind === "text").length,
+    "attachments delivered": deliveredMessages.filter(({ kind }) => kind !== "text").length,
+  };
+  for (const [name, count] of Object.entries(deliveryCounts)) {
+    if (count === 0) violations.push(`the count of ${name} is 0`);
+  }
   console.table({
     seed: options.seed,
     faults: faults.total,
@@ -64,9 +72,7 @@ async function runSoak(devices: SoakDevice[], directory: string, options: z.infe
     "  garbage injections": faults.garbageInjections,
     "  full disks": faults.fullDisks,
     "  kills": faults.kills,
-    "files verified": snapshots.flatMap(({ receivedPaths }) => receivedPaths).length,
-    "texts delivered": deliveredMessages.filter(({ kind }) => kind === "text").length,
-    "attachments delivered": deliveredMessages.filter(({ kind }) => kind !== "text").length,
+    ...deliveryCounts,
     "memory above a new process (MB)": Math.round(memoryExcessBytes / 100_000) / 10,
     "fault phase (s)": Math.round((faultsEndedAt - startedAt) / 1000),
     "settling phase (s)": Math.round((performance.now() - faultsEndedAt) / 1000),

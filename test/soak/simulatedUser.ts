@@ -15,7 +15,7 @@ export interface Contact {
 }
 
 /** A command may refuse while the disk is full, which a screen shows as an error. Any other error is a fault. */
-export async function allowDiskFull<Result>(command: () => Result) {
+async function allowDiskFull<Result>(command: () => Result) {
   try {
     return await command();
   } catch (error) {

@@ -186,3 +186,12 @@ export async function createTransferPair(
     },
   };
 }
+
+/** Drops the connection after 12 of a file's 20 chunks. */
+export async function dropAtSixtyPercent() {
+  const pair = await createTransferPair();
+  const source = createSource("video.mp4", 20 * CHUNK);
+  const batchId = await pair.pauseAfterChunks([source], 12);
+  pair.getSenderSocket().drop();
+  return { ...pair, source, batchId };
+}

@@ -36,7 +36,7 @@ export class BatchWriter {
     this.savePages(batch, batch.listPagesOf(files));
   }
 
-  /** Calls `onSaved` once the records are stored: at once, or after a full disk has room again. */
+  /** Calls `onSaved` once the records are stored: at once, or after a full disk has free space again. */
   saveFilesOrDefer(batch: BatchModel, files: readonly FileRecord[], onSaved?: () => void): void {
     this.addPendingWrite(() => {
       if (this.deletedBatches.has(batch)) return;

@@ -63,7 +63,7 @@ export class ChunkSender implements ChunkSource {
 
   /** Starts or rewinds `file` at the receiver's position. */
   seekFile(file: FileRecord, chunksDone: number): void {
-    this.forgetCursor(file);
+    this.deleteCursor(file);
     const cursor = { file, nextChunkIndex: chunksDone, unacknowledgedBytes: 0 };
     this.cursors.set(file, cursor);
     this.readyCursors.add(cursor);
@@ -82,7 +82,7 @@ export class ChunkSender implements ChunkSource {
 
   removeFile(file: FileRecord): void {
     // The group may have been waiting for this file.
-    if (this.forgetCursor(file)) this.sendFileDone();
+    if (this.deleteCursor(file)) this.sendFileDone();
   }
 
   close(): void {
@@ -147,7 +147,7 @@ export class ChunkSender implements ChunkSource {
   }
 
   /** Returns true if the cursor had something left to send. */
-  private forgetCursor(file: FileRecord): boolean {
+  private deleteCursor(file: FileRecord): boolean {
     const cursor = this.cursors.get(file);
     if (!cursor) return false;
     this.cursors.delete(file);

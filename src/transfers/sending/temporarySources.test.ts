@@ -82,7 +82,7 @@ test("a kill while a selection waits leaves no temporary source", async () => {
   expect([existsSync(photo.uri), listTemporarySources(restartedSender)]).toEqual([false, []]);
 });
 
-test("a source that a full database kept is deleted once the database has room", async () => {
+test("a source that a full database kept is deleted once the database has free space", async () => {
   installFakeClock();
   const { sender, receiver } = await createTransferPair();
   const runSql = vi.spyOn(sender.storage.database, "run").mockImplementation(() => {
