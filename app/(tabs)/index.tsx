@@ -1,1 +1,1 @@
-export { NearbyScreen as default } from "../../src/discovery/NearbyScreen";
+export { NearbyScreen as default } from "../../src/discovery/ui/NearbyScreen";

@@ -1,1 +1,1 @@
-export { LibraryScreen as default } from "../../src/savedDevices/LibraryScreen";
+export { LibraryScreen as default } from "../../src/savedDevices/ui/LibraryScreen";

@@ -11,7 +11,7 @@ import { getOutcome } from "../callLabels";
 import { isAwaitingAnswer, isMissedIncomingCall } from "../callStateMachine";
 import type { Call } from "../callTypes";
 import { CallPromptSheets } from "./CallPromptSheets";
-import { IncomingCallCard } from "./IncomingCallCard";
+import { RingingCallPrompt } from "./RingingCallPrompt";
 import { MinimisedCallButton } from "./MinimisedCallButton";
 import { useIsSessionScreenVisible, useVisibleCallPeerId } from "./useVisibleCallPeerId";
 
@@ -61,7 +61,7 @@ export function CallOverlay(): ReactNode {
 
   function renderCall(): ReactNode {
     if (!call || !peer || peer.id === visiblePeerId) return null;
-    if (isAwaitingAnswer(call)) return <IncomingCallCard peer={peer} />;
+    if (isAwaitingAnswer(call)) return <RingingCallPrompt peer={peer} />;
     return isSessionScreenVisible ? null : <MinimisedCallButton call={call} peer={peer} />;
   }
 

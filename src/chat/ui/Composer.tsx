@@ -20,7 +20,7 @@ import { EMPTY_DRAFT } from "../draftStore";
 import { AttachButton } from "./AttachButton";
 import { RecordButton } from "./RecordButton";
 import { RecordingBar } from "./RecordingBar";
-import { StagedAttachments } from "./StagedAttachments";
+import { DraftAttachmentStrip } from "./DraftAttachmentStrip";
 import { useChatContext } from "./useChatContext";
 import { useDraftText } from "./useDraftText";
 import { useVoiceRecording } from "./useVoiceRecording";
@@ -73,7 +73,7 @@ export function Composer(): ReactNode {
 
   return (
     <View>
-      <StagedAttachments attachments={attachments} isPreparing={isPreparing} />
+      <DraftAttachmentStrip attachments={attachments} isPreparing={isPreparing} />
       {trimmedText.length >= COUNTER_THRESHOLD && <CharacterCounter text={trimmedText} />}
       <View style={[styles.composer, isTooLong && styles.invalid]}>
         <View style={styles.fields}>

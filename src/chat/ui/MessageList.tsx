@@ -12,16 +12,16 @@ import { SPACING } from "../../ui/theme";
 import { useIsConnected } from "../../ui/usePeer";
 import { useStore } from "../../ui/useStore";
 import type { Message } from "../chatTypes";
-import { groupMessages, type GroupedMessage } from "../messageGroups";
+import { computeMessageLayouts, type MessageLayout } from "../messageLayout";
 import { MessageRow } from "./MessageRow";
 import { useBottomAnchor } from "./useBottomAnchor";
 import { useChatContext } from "./useChatContext";
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 
-const getKey = ({ message }: GroupedMessage): string => message.key;
-const getItemType = ({ message }: GroupedMessage): string => message.content.kind;
-const renderItem = ({ item }: ListRenderItemInfo<GroupedMessage>): ReactElement => <MessageRow {...item} />;
+const getKey = ({ message }: MessageLayout): string => message.key;
+const getItemType = ({ message }: MessageLayout): string => message.content.kind;
+const renderItem = ({ item }: ListRenderItemInfo<MessageLayout>): ReactElement => <MessageRow {...item} />;
 
 export function MessageList(): ReactNode {
   const messages = useStore(useChatContext().conversation.messages);
@@ -49,8 +49,8 @@ function ScrollingMessages({ messages }: { messages: readonly Message[] }): Reac
   const { t } = useTranslation();
   const { conversation } = useChatContext();
   const isMotionReduced = useReducedMotion();
-  const listRef = useRef<FlashListRef<GroupedMessage>>(null);
-  const rows = useMemo(() => groupMessages(messages), [messages]);
+  const listRef = useRef<FlashListRef<MessageLayout>>(null);
+  const rows = useMemo(() => computeMessageLayouts(messages), [messages]);
   const newestSortOrder = messages.at(-1)?.sortOrder ?? 0;
   const { isAnchored, scrollToBottom, handleScroll, handleResize } = useBottomAnchor(listRef);
 

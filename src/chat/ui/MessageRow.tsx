@@ -10,7 +10,7 @@ import { MIN_TOUCH_TARGET, SPACING } from "../../ui/theme";
 import { useNow } from "../../ui/useNow";
 import { createThemedStyles, useTheme } from "../../ui/useTheme";
 import type { Message } from "../chatTypes";
-import type { GroupedMessage } from "../messageGroups";
+import type { MessageLayout } from "../messageLayout";
 import { LinkedText } from "./LinkedText";
 import { MediaBubble } from "./MediaBubble";
 import { MessageFooter } from "./MessageFooter";
@@ -23,7 +23,7 @@ const BUBBLE_RADIUS = 22;
 const TAIL_RADIUS = 6;
 const DAY_REFRESH_MS = 60_000;
 
-export const MessageRow = memo(function MessageRow(row: GroupedMessage): ReactNode {
+export const MessageRow = memo(function MessageRow(row: MessageLayout): ReactNode {
   const { message, startsDay, startsGroup, endsGroup, hasFooter } = row;
   const styles = useStyles();
   const { peer } = useChatContext();

@@ -22,8 +22,8 @@ import { Text } from "../../ui/Text";
 import type { Size } from "../mediaSize";
 import { PlaintextImage } from "./PlaintextImage";
 
-const MAX_SCALE = 6;
-const DOUBLE_TAP_SCALE = 2.5;
+const MAX_ZOOM_FACTOR = 6;
+const DOUBLE_TAP_ZOOM_FACTOR = 2.5;
 const CLOSE_DISTANCE = 120;
 const SWIPE_DISTANCE = 60;
 const FADE_DISTANCE = 400;
@@ -78,7 +78,7 @@ export function ZoomablePhoto({
     usePinchGesture({
       onUpdate: ({ scaleChange, focalX, focalY }) => {
         "worklet";
-        const nextScale = clamp(scale.get() * scaleChange, 1, MAX_SCALE);
+        const nextScale = clamp(scale.get() * scaleChange, 1, MAX_ZOOM_FACTOR);
         const growth = nextScale / scale.get() - 1;
         offsetX.set((x) => x - (focalX - width / 2 - x) * growth);
         offsetY.set((y) => y - (focalY - height / 2 - y) * growth);
@@ -120,7 +120,7 @@ export function ZoomablePhoto({
       maxDistance: 24,
       onActivate: ({ x, y }) => {
         "worklet";
-        const targetScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
+        const targetScale = scale.get() > 1 ? 1 : DOUBLE_TAP_ZOOM_FACTOR;
         settlePhoto(targetScale, (width / 2 - x) * (targetScale - 1), (height / 2 - y) * (targetScale - 1));
       },
     }),

@@ -10,7 +10,7 @@ import { formatEndpoint } from "../../sessions/formatEndpoint";
 import { SheetHeading } from "../../sessions/ui/SheetHeading";
 import { TrustChip } from "../../sessions/ui/TrustChip";
 import { useTapGuard } from "../../sessions/ui/useTapGuard";
-import { useConnect } from "../../sessions/useConnect";
+import { useConnect } from "../../sessions/ui/useConnect";
 import { Avatar } from "../../ui/Avatar";
 import { Button } from "../../ui/Button";
 import { ButtonStack } from "../../ui/ButtonStack";

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { OutgoingAttempt } from "../../sessions/sessionTypes";
 import { TrustChip } from "../../sessions/ui/TrustChip";
-import { useConnect } from "../../sessions/useConnect";
+import { useConnect } from "../../sessions/ui/useConnect";
 import { Avatar } from "../../ui/Avatar";
 import { ListRow } from "../../ui/ListRow";
 import { Text } from "../../ui/Text";

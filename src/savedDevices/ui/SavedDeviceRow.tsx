@@ -8,7 +8,7 @@ import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/R
 
 import { formatDay } from "../../i18n/format";
 import type { Peer } from "../../peers/peer";
-import { useConnect } from "../../sessions/useConnect";
+import { useConnect } from "../../sessions/ui/useConnect";
 import { Avatar } from "../../ui/Avatar";
 import { IconButton } from "../../ui/IconButton";
 import { ListRow } from "../../ui/ListRow";

@@ -18,7 +18,7 @@ import { ButtonStack } from "../../ui/ButtonStack";
 import { IconDisc } from "../../ui/IconDisc";
 import type { Tone } from "../../ui/theme";
 import type { AttemptFailure, OutgoingAttempt } from "../sessionTypes";
-import { useConnect } from "../useConnect";
+import { useConnect } from "./useConnect";
 import { ConnectionHelp } from "./ConnectionHelp";
 import { SheetHeading } from "./SheetHeading";
 import { useAttemptSubject } from "./useAttemptSubject";

@@ -3,7 +3,7 @@ import type { Message } from "./chatTypes";
 
 const GROUP_INTERVAL_MS = 5 * 60 * 1000;
 
-export interface GroupedMessage {
+export interface MessageLayout {
   message: Message;
   startsDay: boolean;
   startsGroup: boolean;
@@ -21,7 +21,7 @@ function isSameGroup(earlier: Message | undefined, later: Message | undefined): 
   );
 }
 
-export function groupMessages(messages: readonly Message[]): GroupedMessage[] {
+export function computeMessageLayouts(messages: readonly Message[]): MessageLayout[] {
   let previousTime: number | null = null;
   return messages.map((message, index) => {
     const { createdAt, direction, status } = message;

@@ -1,8 +1,8 @@
 import { useCallback } from "react";
 
-import { openSession, type SessionSegment } from "../ui/navigation";
-import { useServices } from "../ui/useServices";
-import type { ConnectTarget } from "./sessionTypes";
+import { openSession, type SessionSegment } from "../../ui/navigation";
+import { useServices } from "../../ui/useServices";
+import type { ConnectTarget } from "../sessionTypes";
 
 /** Returns a function that dials `target` and opens its Session screen. The connection sheets show the rest. */
 export function useConnect(): (target: ConnectTarget, segment?: SessionSegment) => Promise<void> {

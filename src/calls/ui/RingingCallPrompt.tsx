@@ -18,7 +18,7 @@ import { HangUpIcon } from "./HangUpIcon";
 import { useAnswerCall } from "./useAnswerCall";
 
 /** A portal, so that it also appears over a sheet that is already open. */
-export function IncomingCallCard({ peer }: { peer: Peer }): ReactNode {
+export function RingingCallPrompt({ peer }: { peer: Peer }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tones } = useTheme();

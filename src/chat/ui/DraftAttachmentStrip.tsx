@@ -21,12 +21,12 @@ import { useChatContext } from "./useChatContext";
 
 const THUMBNAIL_SIZE = 76;
 
-interface StagedAttachmentsProps {
+interface DraftAttachmentStripProps {
   attachments: readonly StagedAttachment[];
   isPreparing: boolean;
 }
 
-export function StagedAttachments({ attachments, isPreparing }: StagedAttachmentsProps): ReactNode {
+export function DraftAttachmentStrip({ attachments, isPreparing }: DraftAttachmentStripProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
