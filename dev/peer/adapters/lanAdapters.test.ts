@@ -119,7 +119,7 @@ test("a failed mDNS response is logged, because the library's default is to thro
   discovery.publish(RECORD);
   const [, onError] = vi.mocked(Bonjour).mock.calls[0];
 
-  onError(new Error("send ENETUNREACH"));
+  onError(Object.assign(new Error("send ENETUNREACH"), { code: "ENETUNREACH" }));
 
   expect(logger.warn).toHaveBeenCalledWith(expect.stringContaining("ENETUNREACH"));
 });
