@@ -8,7 +8,8 @@ import { MAIN_SCREEN_NAMES, visitMainScreens, type MainScreenName } from "../bro
 import { launchBrowser } from "../browser/previewBrowser";
 import { captureScreen } from "./captureScreen";
 
-const README_PICTURE_PATH = "docs/screens.png";
+/** Copy it to docs/screens.png to update the README. */
+const README_PICTURE_PATH = "screenshots/contact-sheets/screens.png";
 const MAX_README_PICTURE_BYTES = 400_000;
 
 function renderImage(variantName: VariantName, screenName: MainScreenName, style: string) {
