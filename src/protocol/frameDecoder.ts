@@ -3,6 +3,7 @@ import * as z from "zod";
 
 import { decodeJson } from "../common/json";
 import { MAX_FRAME_HEADER_BYTES } from "../common/limits";
+import { allocatePayload } from "./chunkBufferPool";
 import { FRAME_TYPES, frameIdSchema, type Frame } from "./frameTypes";
 
 const HEADER_PREFIX = new TextEncoder().encode('{"v":');
@@ -101,7 +102,7 @@ export class FrameDecoder {
       this.options.onFrame({ version, type, id, payload: bytes.subarray(0, len) });
       return len;
     }
-    this.partialFrame = { frame: { version, type, id, payload: new Uint8Array(len) }, receivedBytes: 0 };
+    this.partialFrame = { frame: { version, type, id, payload: allocatePayload(len) }, receivedBytes: 0 };
     return 0;
   }
 

@@ -1,7 +1,7 @@
 import { MAX_FRAME_PAYLOAD_BYTES } from "../common/limits";
 import { PROTOCOL_VERSION, type FrameType } from "./frameTypes";
 
-const CHUNK_INDEX_BYTES = 4;
+export const CHUNK_INDEX_BYTES = 4;
 
 const textEncoder = new TextEncoder();
 

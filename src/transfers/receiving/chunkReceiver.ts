@@ -1,6 +1,7 @@
 import { CHUNK_SIZE_BYTES, MAX_UNACKNOWLEDGED_CHUNKS } from "../../common/limits";
 import { getErrorCode } from "../../common/logger";
 import type { FileHandle, FileUri } from "../../platform/fileSystem";
+import { releaseChunkBytes } from "../../protocol/chunkBufferPool";
 import {
   getChunkCount,
   getChunkLength,
@@ -160,6 +161,7 @@ export class ChunkReceiver {
       return this.failTransfer(transfer, error);
     } finally {
       this.unwrittenBytes -= bytes.length;
+      releaseChunkBytes(bytes);
     }
     if (!this.isOpen(transfer)) return;
     batch.movedBytes += bytes.length;
