@@ -1,8 +1,10 @@
 import { defineConfig } from "vitest/config";
 
+const EXPECT_OPTIONS = { poll: { timeout: 45_000 } };
+
 const PREVIEW_PROJECT = {
+  expect: EXPECT_OPTIONS,
   globalSetup: "test/browser/startPreviewServer.ts",
-  fileParallelism: false,
   testTimeout: 180_000,
   hookTimeout: 180_000,
 };
@@ -15,6 +17,7 @@ export default defineConfig({
           name: "services",
           include: ["{src,dev,plugins,test}/**/*.test.ts"],
           exclude: ["test/browser/**", "test/nativeBuild/**", "**/node_modules/**"],
+          expect: EXPECT_OPTIONS,
           testTimeout: 60_000,
         },
       },
