@@ -71,8 +71,8 @@ describe("cancelling", () => {
 
   test.each(["sender", "receiver"] as const)("one file on the %s lets the others finish", async (side) => {
     const { sender, receiver } = await createTransferPair();
-    const keptSource = createSource("kept", CHUNK);
-    await startTransfer(sender, receiver, [createSource("cancelled", 20 * CHUNK), keptSource]);
+    const remainingSource = createSource("kept", CHUNK);
+    await startTransfer(sender, receiver, [createSource("cancelled", 20 * CHUNK), remainingSource]);
 
     const [device, peer] = side === "sender" ? [sender, receiver] : [receiver, sender];
     device.transfers.cancelTransfer(listTransfers(device, getBatch(device, peer)?.id ?? "")[0]?.id ?? "");
@@ -80,6 +80,9 @@ describe("cancelling", () => {
 
     const expected = { doneCount: 1, cancelledCount: 1 };
     expect([sent, received]).toMatchObject([expected, expected]);
-    expect([listPartialFiles(receiver), hashOutputFiles(receiver)]).toEqual([[], hashSources([keptSource])]);
+    expect([listPartialFiles(receiver), hashOutputFiles(receiver)]).toEqual([
+      [],
+      hashSources([remainingSource]),
+    ]);
   });
 });
