@@ -71,6 +71,12 @@ function SheetPanel({ isOpen, onClose, title, isDismissible = true, children }: 
     sheetRef.current?.close();
   }, [isOpen]);
 
+  // A new backdrop component would be remounted, so it reads the callback through a ref.
+  const latestOnClose = useRef(onClose);
+  useEffect(() => {
+    latestOnClose.current = onClose;
+  });
+
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
       <BottomSheetBackdrop
@@ -78,7 +84,9 @@ function SheetPanel({ isOpen, onClose, title, isDismissible = true, children }: 
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         opacity={0.6}
-        pressBehavior={isDismissible ? "close" : "none"}
+        // "close" is ignored while the sheet moves, so a press stays at index 0 and `isOpen` closes it.
+        pressBehavior={isDismissible ? 0 : "none"}
+        onPress={() => latestOnClose.current()}
         accessible={isDismissible}
         accessibilityRole={isDismissible ? "button" : "none"}
         accessibilityLabel={isDismissible ? t("common.dismiss") : ""}

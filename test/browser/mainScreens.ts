@@ -120,7 +120,10 @@ export async function visitMainScreens(
 
   await openPetSheet(page, peerId);
   await visit(page, "pets");
-  await page.mouse.click(195, 4);
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: "Dismiss" })
+    .click({ position: { x: 195, y: 4 } });
   await waitForNoSheet(page);
 
   await showSession(page, peerId, "call");
